@@ -20,6 +20,8 @@ export interface TourRepository {
   saveSettings: (settings: Settings) => Promise<void>;
 
   applyChange: (change: TourChange) => Promise<void>;
+  /** Rejects, and changes nothing, when any id of `record` is stored already. */
+  insertTour: (record: TourRecord) => Promise<void>;
   /** Deletes the tour's row and every row that belongs to it. */
   purgeTour: (tourId: string) => Promise<void>;
 
