@@ -1,7 +1,7 @@
 import { useEffect, useSyncExternalStore, type ComponentType } from 'react';
 import { AppState, useWindowDimensions } from 'react-native';
 import type { CodeScannerViewProps } from '../../services/Camera';
-import { createPresentationFilter } from '../presentationFilter';
+import { createPresentationFilter } from '../../services/presentationFilter';
 import { BackCamera } from './BackCamera';
 
 const CLOSE_UP_ZOOM = 2;

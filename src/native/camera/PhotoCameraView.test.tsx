@@ -2,7 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { cameraDevice } from '../../../test/native/cameraKitMock';
 import { advanceTime, logger, setUpDevice } from '../../../test/native/device';
-import { waitForDelay } from '../timing';
+import { waitForDelay } from '../../lib/timing';
 import { createPhotoCameraView } from './PhotoCameraView';
 
 jest.mock('react-native-camera-kit', () =>

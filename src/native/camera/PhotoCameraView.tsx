@@ -4,7 +4,7 @@ import type { PhotoCameraViewProps } from '../../services/Camera';
 import type { FileSystem } from '../../services/FileSystem';
 import type { Logger } from '../../services/Logger';
 import { toFilePath } from '../files/fileUri';
-import { waitForDelay } from '../timing';
+import { waitForDelay } from '../../lib/timing';
 import { BackCamera } from './BackCamera';
 
 /** The library never settles a capture that starts before the camera is ready. */

@@ -1,5 +1,5 @@
 import type { HapticPattern, Haptics } from '../../services/Haptics';
-import { getMonotonicTime } from '../timing';
+import { getMonotonicTime } from '../../lib/timing';
 import { startVibration } from './vibrationPatterns';
 
 /** The silence after a completion pattern that sets it apart from the next vibration. */

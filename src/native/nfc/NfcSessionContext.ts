@@ -1,6 +1,6 @@
 import type { Logger } from '../../services/Logger';
 import type { NfcStatus } from '../../services/NfcReader';
-import type { PresentationFilter } from '../presentationFilter';
+import type { PresentationFilter } from '../../services/presentationFilter';
 
 /** What the reader provides to the session of either platform. */
 export interface NfcSessionContext {

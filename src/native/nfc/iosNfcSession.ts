@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 import NfcManager, { NfcError, NfcEvents, NfcTech } from 'react-native-nfc-manager';
 import type { NfcSession } from '../../services/NfcReader';
-import { getMonotonicTime, waitForDelay } from '../timing';
+import { getMonotonicTime, waitForDelay } from '../../lib/timing';
 import type { NfcSessionContext } from './NfcSessionContext';
 
 const TECHNOLOGIES = [NfcTech.MifareIOS, NfcTech.IsoDep, NfcTech.Iso15693IOS];

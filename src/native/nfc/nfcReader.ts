@@ -2,7 +2,7 @@ import { Linking, Platform } from 'react-native';
 import NfcManager from 'react-native-nfc-manager';
 import type { Logger } from '../../services/Logger';
 import type { NfcListener, NfcReader, NfcSession, NfcStatus } from '../../services/NfcReader';
-import { createPresentationFilter } from '../presentationFilter';
+import { createPresentationFilter } from '../../services/presentationFilter';
 import { openAndroidSession } from './androidNfcSession';
 import { openIosSession } from './iosNfcSession';
 

@@ -1,6 +1,6 @@
 import { VolumeManager } from 'react-native-volume-manager';
 import type { Logger } from '../../services/Logger';
-import { waitForDelay } from '../timing';
+import { waitForDelay } from '../../lib/timing';
 
 const VOLUME_STEP = 1 / 16;
 /** A press at a limit changes nothing. Two steps leave room for a fast second press. */

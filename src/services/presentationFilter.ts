@@ -5,7 +5,7 @@ import {
   createRepeatFilter,
 } from '../domain/repeatFilter';
 import type { KeyKind } from '../domain/types';
-import { getMonotonicTime } from './timing';
+import { getMonotonicTime } from '../lib/timing';
 
 /** A longer gap between two detections means that nothing is in front of the reader. */
 const IDLE_THRESHOLD_MS = 300;
