@@ -1,0 +1,1 @@
+export { ArchiveLoadState } from './ArchiveLoadState';

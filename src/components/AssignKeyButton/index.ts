@@ -1,0 +1,1 @@
+export { AssignKeyButton } from './AssignKeyButton';

@@ -1,0 +1,1 @@
+export { CameraGate } from './CameraGate';

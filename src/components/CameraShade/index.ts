@@ -1,0 +1,1 @@
+export { CameraShade } from './CameraShade';

@@ -1,0 +1,1 @@
+export { CountFigure, getFigureColor } from './CountFigure';

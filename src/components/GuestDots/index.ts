@@ -1,0 +1,1 @@
+export { GuestDots } from './GuestDots';

@@ -1,0 +1,1 @@
+export { InlineAction } from './InlineAction';

@@ -1,0 +1,46 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import type { RefObject } from 'react';
+import { useLocalization } from '../../i18n/useLocalization';
+import { Button } from '../Button';
+import { Sheet, SheetContent, useSheet } from '../Sheet';
+
+export interface LeaveConfirmationProps {
+  hasInput: boolean;
+  /** A ref, because the screen submits and leaves before it renders again. */
+  isSubmittedRef: RefObject<boolean>;
+}
+
+/** Asks before any way of going back drops what the guide typed. */
+export function LeaveConfirmation({ hasInput, isSubmittedRef }: LeaveConfirmationProps) {
+  const { t } = useLocalization();
+  const navigation = useNavigation();
+  const sheet = useSheet<NavigationAction>();
+  const leaveAction = sheet.content;
+
+  usePreventRemove(hasInput, ({ data: { action } }) => {
+    if (isSubmittedRef.current) {
+      navigation.dispatch(action);
+    } else {
+      sheet.open(action);
+    }
+  });
+
+  return (
+    <Sheet sheet={sheet} label={t('common.discardInputTitle')}>
+      {leaveAction && (
+        <SheetContent
+          title={t('common.discardInputTitle')}
+          message={t('common.discardInputMessage')}
+          cancelLabel={t('common.keepEditing')}
+          onCancel={sheet.close}>
+          <Button
+            tone="dangerTint"
+            icon="Trash"
+            label={t('common.discard')}
+            onPress={() => sheet.closeThen(() => navigation.dispatch(leaveAction))}
+          />
+        </SheetContent>
+      )}
+    </Sheet>
+  );
+}

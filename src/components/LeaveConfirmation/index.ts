@@ -1,0 +1,1 @@
+export { LeaveConfirmation } from './LeaveConfirmation';

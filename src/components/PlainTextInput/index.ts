@@ -1,0 +1,1 @@
+export { PlainTextInput } from './PlainTextInput';

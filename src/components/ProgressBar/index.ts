@@ -1,0 +1,1 @@
+export { PROGRESS_BAR_HEIGHT, ProgressBar } from './ProgressBar';

@@ -1,0 +1,3 @@
+export { ResultBanner } from './ResultBanner';
+export { describeNotice } from './describeNotice';
+export { useNoticeDescription } from './useNoticeDescription';

@@ -1,0 +1,2 @@
+export { RowGroup } from './RowGroup';
+export { RowGroupItem } from './RowGroupItem';

@@ -1,0 +1,1 @@
+export { SaveFailureBanner } from './SaveFailureBanner';

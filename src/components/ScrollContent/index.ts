@@ -1,0 +1,1 @@
+export { ScrollContent } from './ScrollContent';

@@ -1,0 +1,2 @@
+export { ShareFlow } from './ShareFlow';
+export { useShareFlow } from './useShareFlow';

@@ -1,0 +1,5 @@
+export { Sheet } from './Sheet';
+export { SheetContent } from './SheetContent';
+export { SheetProgress } from './SheetProgress';
+export { SheetResult, type OperationResult } from './SheetResult';
+export { useSheet, type SheetState } from './useSheet';

@@ -1,0 +1,24 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useLocalization } from '../../i18n/useLocalization';
+import { spacing } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+
+export interface SpinnerProps {
+  label?: string;
+}
+
+export function Spinner({ label }: SpinnerProps) {
+  const { t } = useLocalization();
+  const { colors } = useTheme();
+  return (
+    <ActivityIndicator
+      aria-label={label ?? t('common.loading')}
+      color={colors.primary}
+      style={styles.spinner}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  spinner: { flexGrow: 1, padding: spacing.lg },
+});

@@ -1,0 +1,1 @@
+export { StopAbsences } from './StopAbsences';

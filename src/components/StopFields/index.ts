@@ -1,0 +1,2 @@
+export { StopFields } from './StopFields';
+export { useStopForm } from './useStopForm';

@@ -1,0 +1,1 @@
+export { PlaceField, TitleField } from './TourTextFields';

@@ -1,0 +1,14 @@
+import { useWindowDimensions } from 'react-native';
+
+const MAX_PHONE_LANDSCAPE_HEIGHT = 500;
+const MIN_ROW_WIDTH = 280;
+
+export function useWindowLayout() {
+  const { width, height, fontScale } = useWindowDimensions();
+  return {
+    /** The window has no height to spare for actions below the content. */
+    isPhoneLandscape: width > height && height < MAX_PHONE_LANDSCAPE_HEIGHT,
+    /** Text is so large for the width that labels which sit side by side must stack. */
+    isStacked: width / fontScale < MIN_ROW_WIDTH,
+  };
+}
