@@ -1,0 +1,52 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { CountFigure } from '../../components/CountFigure';
+import { MissingPills } from '../../components/MissingPills';
+import { getStopStatus } from '../../domain/stopFigures';
+import { useLocalization } from '../../i18n/useLocalization';
+import { useAppSelector } from '../../store/hooks';
+import { selectCurrentStop } from '../../store/selectors';
+import { MAX_BANNER_FONT_SCALE } from '../../theme/typography';
+import { useCounterDensity } from './useCounterDensity';
+
+interface CountReadoutProps {
+  /** Makes the readout the button with which a screen reader or a keyboard counts. */
+  onTap?: () => void;
+}
+
+/** The large number, its caption and the missing figure. */
+export function CountReadout({ onTap }: CountReadoutProps) {
+  const { t, formatFigureCaption } = useLocalization();
+  const isCompact = useCounterDensity() !== 'regular';
+  const stop = useAppSelector(selectCurrentStop);
+  if (stop === null) {
+    return null;
+  }
+  const isUnverified = getStopStatus(stop) === 'unverified';
+  return (
+    <Pressable
+      role={onTap && 'button'}
+      accessibilityHint={onTap && t('counter.countGuest')}
+      android_disableSound
+      onPress={onTap}
+      style={styles.readout}>
+      <CountFigure stop={stop} />
+      <View style={[styles.caption, isCompact && styles.compactCaption]}>
+        <AppText
+          variant={isCompact || isUnverified ? 'row' : 'heading'}
+          color={isUnverified ? 'onWarningContainer' : 'textSecondary'}
+          maxFontSizeMultiplier={MAX_BANNER_FONT_SCALE}
+          isCentered>
+          {formatFigureCaption(stop)}
+        </AppText>
+      </View>
+      <MissingPills stop={stop} isCompact={isCompact} />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  readout: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  caption: { minHeight: 46, justifyContent: 'center', paddingBottom: 10 },
+  compactCaption: { minHeight: 32, paddingBottom: 6 },
+});

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { size, spacing } from '../../theme/tokens';
+import { BannerSlot } from './BannerSlot';
+
+interface CounterLayoutProps {
+  readout: ReactNode;
+  dots: ReactNode;
+  controls: ReactNode;
+  /** Takes the height of the extra buttons from the dots, not from the figure. */
+  hasTallControls?: boolean;
+}
+
+/** No area's size depends on a banner, so the figure and the buttons never move for one. */
+export function CounterLayout({
+  readout,
+  dots,
+  controls,
+  hasTallControls = false,
+}: CounterLayoutProps) {
+  const { isPhoneLandscape } = useWindowLayout();
+  if (isPhoneLandscape) {
+    return (
+      <View style={[styles.content, styles.columns]}>
+        <View style={styles.fill}>
+          <BannerSlot />
+          <View style={styles.fill}>{readout}</View>
+        </View>
+        <View style={styles.controlColumn}>
+          <View style={styles.fill}>{dots}</View>
+          {controls}
+        </View>
+      </View>
+    );
+  }
+  return (
+    <View style={[styles.content, styles.cappedWidth]}>
+      <BannerSlot />
+      <View style={hasTallControls ? styles.largeReadout : styles.readout}>{readout}</View>
+      <View style={styles.dots}>{dots}</View>
+      {controls}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  cappedWidth: { width: '100%', maxWidth: size.maxContentWidth, alignSelf: 'center' },
+  columns: { flexDirection: 'row', gap: spacing.lg },
+  fill: { flex: 1 },
+  controlColumn: { flex: 1.15 },
+  readout: { flex: 1.4 },
+  largeReadout: { flex: 2.6 },
+  dots: { flex: 1, minHeight: size.touchTarget + spacing.lg },
+});

@@ -1,0 +1,69 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { AssignKeyButton } from '../../components/AssignKeyButton';
+import { GuestDots } from '../../components/GuestDots';
+import { SaveFailureBanner } from '../../components/SaveFailureBanner';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useLocalization } from '../../i18n/useLocalization';
+import { useAppSelector } from '../../store/hooks';
+import { selectCurrentStop } from '../../store/selectors';
+import { spacing } from '../../theme/tokens';
+import { useCounterDensity } from './useCounterDensity';
+
+const MAX_DOTS_HEIGHT = 136;
+
+interface DotsAreaProps {
+  isLocked?: boolean;
+}
+
+/** The dots, which give up their space to the save failure and to "Assign to guest". */
+export function DotsArea({ isLocked = false }: DotsAreaProps) {
+  const { t } = useLocalization();
+  const density = useCounterDensity();
+  const isSimple = useAppSelector(state => selectCurrentStop(state)?.mode === 'simple');
+  const hasWriteFailure = useAppSelector(state => state.storage.hasWriteFailure);
+  const hasHint = isSimple && density === 'regular' && !isLocked && !hasWriteFailure;
+  return (
+    <View style={[styles.area, isLocked && styles.locked]}>
+      <StopDots />
+      {hasHint && (
+        <AppText variant="caption" color="textSecondary" isCentered style={styles.hint}>
+          {t('counter.hint')}
+        </AppText>
+      )}
+      <View style={hasWriteFailure && styles.row}>
+        {hasWriteFailure && (
+          <View style={styles.fill}>
+            <SaveFailureBanner />
+          </View>
+        )}
+        {!isLocked && <AssignKeyButton isIconOnly={hasWriteFailure} />}
+      </View>
+    </View>
+  );
+}
+
+function StopDots() {
+  const { height, onLayout } = useLayoutSize();
+  const stop = useAppSelector(selectCurrentStop);
+  return (
+    <View onLayout={onLayout} style={styles.dots}>
+      {stop !== null && stop.groupSize !== null && (
+        <GuestDots
+          counted={stop.counted}
+          groupSize={stop.groupSize}
+          maxHeight={Math.min(height, MAX_DOTS_HEIGHT)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flex: 1, justifyContent: 'flex-end', paddingVertical: spacing.sm },
+  locked: { pointerEvents: 'none' },
+  dots: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.lg },
+  hint: { paddingBottom: spacing.lg },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { DoubleTapGuard } from '../../components/DoubleTapGuard';
+import type { Stop } from '../../domain/types';
+import { useLocalization } from '../../i18n/useLocalization';
+import { useAppDispatch } from '../../store/hooks';
+import { countAgain } from '../../store/thunks/stopThunks';
+
+interface StartActionsProps {
+  currentStop: Stop | undefined;
+}
+
+export function StartActions({ currentStop }: StartActionsProps) {
+  const { t } = useLocalization();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const hasOpenStop = currentStop?.savedAt === null;
+  const canCountAgain = currentStop !== undefined && !hasOpenStop;
+
+  function handleCountAgain() {
+    dispatch(countAgain());
+    navigation.navigate('Counter');
+  }
+
+  return (
+    <DoubleTapGuard>
+      <ButtonRow>
+        {hasOpenStop ? (
+          <Button
+            icon="Play"
+            label={t('start.continueCount')}
+            onPress={() => navigation.navigate('Counter')}
+          />
+        ) : (
+          <Button
+            icon="Plus"
+            tone={canCountAgain ? 'surface' : 'primary'}
+            label={t('start.newCount')}
+            onPress={() => navigation.navigate('CountSetup')}
+          />
+        )}
+        {canCountAgain && (
+          <Button icon="Repeat" label={t('start.countAgain')} onPress={handleCountAgain} />
+        )}
+      </ButtonRow>
+    </DoubleTapGuard>
+  );
+}
