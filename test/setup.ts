@@ -4,5 +4,8 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  default: jest.requireActual('./ModalMock').ModalMock,
+}));
 
 setUpTests();

@@ -1,5 +1,5 @@
 import { check, openSettings, request } from 'react-native-permissions';
-import { advanceTime, logger, setUpDevice } from '../../test/native/device';
+import { advanceTime, logger, setUpDevice } from '../../test/device';
 import { createPermissions } from './permissions';
 
 jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));

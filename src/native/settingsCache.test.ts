@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { logger } from '../../test/native/device';
+import { logger } from '../../test/device';
 import { DEFAULT_SETTINGS } from '../domain/settings';
 import { createSettingsCache } from './settingsCache';
 

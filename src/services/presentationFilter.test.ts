@@ -1,4 +1,4 @@
-import { setUpDevice } from '../../test/native/device';
+import { setUpDevice } from '../../test/device';
 import { createPresentationFilter } from './presentationFilter';
 
 function startFilter() {

@@ -1,5 +1,5 @@
 // Mocks react-native-nfc-manager (NfcManager.java and RNNfcManager.swift).
-import { setAppState } from './device';
+import { setAppState } from '../device';
 
 export const NfcError = jest.requireActual('react-native-nfc-manager/dist/src/NfcError');
 export const NfcTech = { MifareIOS: 'mifare', IsoDep: 'IsoDep', Iso15693IOS: 'iso15693' };

@@ -1,5 +1,5 @@
 import { createNfcReader } from '../../src/native/nfc/nfcReader';
-import { advanceTime, logger, setUpDevice } from './device';
+import { advanceTime, logger, setUpDevice } from '../device';
 import { nfcDevice } from './nfcManagerMock';
 
 export const CARD = { id: '04A1B2C3D4E5F6' };

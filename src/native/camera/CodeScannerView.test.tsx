@@ -1,6 +1,6 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { cameraDevice } from '../../../test/native/cameraKitMock';
-import { setAppState, setUpDevice } from '../../../test/native/device';
+import { setAppState, setUpDevice } from '../../../test/device';
 import { createCodeScannerView } from './CodeScannerView';
 
 jest.mock('react-native-camera-kit', () =>

@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { cameraDevice } from '../../../test/native/cameraKitMock';
-import { advanceTime, logger, setUpDevice } from '../../../test/native/device';
+import { advanceTime, logger, setUpDevice } from '../../../test/device';
 import { waitForDelay } from '../../lib/timing';
 import { createPhotoCameraView } from './PhotoCameraView';
 

@@ -1,6 +1,6 @@
 import { Vibration } from 'react-native';
 import HapticFeedback from 'react-native-haptic-feedback';
-import { advanceTime, setUpDevice } from '../../../test/native/device';
+import { advanceTime, setUpDevice } from '../../../test/device';
 import { createHaptics } from './haptics';
 
 jest.mock('react-native-haptic-feedback', () => ({

@@ -1,4 +1,4 @@
-import { advanceTime, setAppState } from '../../../test/native/device';
+import { advanceTime, setAppState } from '../../../test/device';
 import NfcManager, { nfcDevice } from '../../../test/native/nfcManagerMock';
 import {
   CARD,

@@ -1,4 +1,4 @@
-import { advanceTime, logger, setAppState } from '../../../test/native/device';
+import { advanceTime, logger, setAppState } from '../../../test/device';
 import { nfcDevice } from '../../../test/native/nfcManagerMock';
 import {
   CARD,

@@ -1,4 +1,4 @@
-import { advanceTime } from '../../../test/native/device';
+import { advanceTime } from '../../../test/device';
 import NfcManager, { nfcDevice } from '../../../test/native/nfcManagerMock';
 import {
   CARD,

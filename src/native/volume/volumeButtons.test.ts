@@ -1,4 +1,4 @@
-import { advanceTime, logger, setAppState, setUpDevice } from '../../../test/native/device';
+import { advanceTime, logger, setAppState, setUpDevice } from '../../../test/device';
 import { audioDevice, VolumeManager } from '../../../test/native/volumeMock';
 import { createVolumeButtons } from './volumeButtons';
 
