@@ -4,7 +4,9 @@ import { getDataRows, getHeaderRow } from './guestTable';
 import { stripListMarker } from './inferColumns';
 import type { GuestListEntry, GuestTable, RowIssue, TableRow } from './types';
 
-const TOTAL_ROW_PATTERN = /^(total|totalt|sum|summe|gesamt|insgesamt)[\s:\d]*$/i;
+const TOTAL_ROW_PATTERN = /^(total|totalt|sum|summe|gesamt|insgesamt)[\s:]*(\d.*)?$/i;
+/** Nothing, a ruled line, or a list marker alone. */
+const NO_NAME_PATTERN = /^([-–—_=*•·`:]*|\d+[.)])$/;
 /** What a spreadsheet leaves of a long number, such as 4.00638E+12. */
 const ROUNDED_NUMBER_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;
 const NO_VALUE_PATTERN = /^([-–—?]*|#?n\/a|null)$/i;
@@ -48,7 +50,7 @@ export function extractEntries(table: GuestTable): ExtractedEntries {
   for (const row of guestRows) {
     const { rowNumber, cells } = row;
     const name = stripListMarker(joinText(getCells(row, table.columns.name), ' '));
-    if (name === '') {
+    if (NO_NAME_PATTERN.test(name)) {
       issues.push({ type: 'missingName', rowNumber });
     } else if (row === guestRows.at(-1) && TOTAL_ROW_PATTERN.test(name)) {
       issues.push({ type: 'totalRow', rowNumber });

@@ -2,10 +2,12 @@ import { listColumnIndexes } from './guestTable';
 import type { ColumnMapping, TableRow } from './types';
 
 const LIST_MARKER = /^(\d{1,3}\s*[.):-]\s*|\d{1,3}\s+|[-–—•*·]\s*)(?=\D)/;
+const ROW_NUMBER = /^([1-9]\d{0,3})[.)]?$/;
+const CHECKBOX = /^([☐☑☒]|\[[ x]?\])\s*/i;
 
-/** Removes the number or bullet of a typed list, as in "1. Anna" and "- Anna". */
+/** Removes the number, bullet or checkbox of a typed list, as in "1. Anna" and "- Anna". */
 export function stripListMarker(text: string): string {
-  return text.replace(LIST_MARKER, '');
+  return text.replace(LIST_MARKER, '').replace(CHECKBOX, '');
 }
 
 export function isNameLike(cell: string): boolean {
@@ -47,8 +49,10 @@ function isCodeLike(cell: string): boolean {
   return /\d/.test(cell) && !/[\s@]|^\+/.test(cell);
 }
 
+/** Numbers that ascend from 1. A deleted row leaves a gap. */
 function isRowNumbering(cells: string[]): boolean {
-  return cells.every((cell, index) => cell.replace(/[.)]$/, '') === String(index + 1));
+  const numbers = cells.map(cell => Number(ROW_NUMBER.exec(cell)?.[1]));
+  return numbers[0] === 1 && numbers.every((number, index) => number > (numbers[index - 1] ?? 0));
 }
 
 function isMajority(cells: string[], predicate: (cell: string) => boolean): boolean {

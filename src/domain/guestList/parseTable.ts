@@ -12,8 +12,8 @@ const DELIMITERS = ['\t', ';', '|', ','];
 const HEADER_SEARCH_ROW_COUNT = 30;
 /** Leaves room for titles, repeated headers and rows without a name. */
 const MAX_ROW_COUNT = 2 * MAX_LISTED_GUEST_COUNT;
-/** A control character other than white space, or the start of an HTML, XML or JSON document. */
-const NOT_TEXT_PATTERN = /[^\s -\uffff]|^\s*(<[!?a-z]|[[{]\s*["{])/i;
+/** A control or private-use character, or the start of an HTML, XML or JSON document. */
+const NOT_TEXT_PATTERN = /[^\s -\uffff]|[\ue000-\uefff]|^\s*(<[!?a-z]|[[{]\s*["{])/i;
 
 interface Candidate {
   table: GuestTable;
@@ -60,7 +60,8 @@ function parseCandidate(text: string, delimiter: string): Candidate {
   const header = findHeader(rows);
   if (header !== undefined) {
     const table = { rows, hasHeader: true, headerIndex: header.index, columns: header.columns };
-    return { table, score: 1 + header.matchCount, brokenRowNumber };
+    // "Nr.;Name" names one column whether or not it is split, so splitting it wins the tie.
+    return { table, score: 1 + header.matchCount + (header.isSplit ? 0.5 : 0), brokenRowNumber };
   }
   const guestRows = splitSingleLine(rows);
   const table = {
@@ -75,12 +76,12 @@ function parseCandidate(text: string, delimiter: string): Candidate {
 /** Returns the row that names the most columns, since a title such as "Guests" can match too. */
 function findHeader(rows: TableRow[]) {
   const headers = rows.slice(0, HEADER_SEARCH_ROW_COUNT).flatMap((row, index) => {
-    const columns = matchHeader(row.cells);
+    const columns = matchHeader(row.cells, index === 0);
     if (columns === null) {
       return [];
     }
     const matchCount = columns.name.length + columns.key.length + columns.note.length;
-    return [{ index, columns, matchCount }];
+    return [{ index, columns, matchCount, isSplit: row.cells.length > 1 }];
   });
   const maxMatchCount = Math.max(...headers.map(header => header.matchCount));
   return headers.find(header => header.matchCount === maxMatchCount);
