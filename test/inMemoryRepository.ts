@@ -15,6 +15,17 @@ export function createInMemoryRepository() {
       .filter(record => isInArchive(record.tour))
       .sort((first, second) => compareArchiveOrder(first.tour, second.tour));
 
+  const findRunningTourId = () =>
+    listRecords().find(record => record.tour.status === 'running')?.tour.id ?? null;
+
+  function storeRecord(record) {
+    const { id, status } = record.tour;
+    if (status === 'running' && ![null, id].includes(findRunningTourId())) {
+      throw new Error(`Another tour is running: tourId=${id}`);
+    }
+    recordsById.set(id, record);
+  }
+
   return {
     open: async () => {},
     loadSettings: async () => settings,
@@ -24,21 +35,20 @@ export function createInMemoryRepository() {
 
     async applyChange(change) {
       const record = recordsById.get(change.tourId) ?? createEmptyRecord(change.tour);
-      recordsById.set(change.tourId, applyTourChange(record, change));
+      storeRecord(applyTourChange(record, change));
     },
     async insertTour(record) {
       const storedIds = new Set(listRecords().flatMap(listEntityIds));
       if (listEntityIds(record).some(id => storedIds.has(id))) {
         throw new Error(`An id is stored already: tourId=${record.tour.id}`);
       }
-      recordsById.set(record.tour.id, record);
+      storeRecord(record);
     },
     async purgeTour(tourId) {
       recordsById.delete(tourId);
     },
 
-    findRunningTourId: async () =>
-      listRecords().find(record => record.tour.status === 'running')?.tour.id ?? null,
+    findRunningTourId: async () => findRunningTourId(),
     hasTour: async tourId => recordsById.has(tourId),
     loadTourRecord: async tourId => recordsById.get(tourId) ?? null,
     async loadTourReport(tourId) {
