@@ -43,6 +43,9 @@ export function createStopFormSchema(
 /** Returns the group size field's text after a press on plus or minus. Below 1 it is empty. */
 export function stepGroupSize(text: string, delta: 1 | -1): string {
   const groupSize = (Number.parseInt(text, 10) || 0) + delta;
+  if (delta === 1 && groupSize > MAX_GROUP_SIZE) {
+    return text;
+  }
   return groupSize < 1 ? '' : String(Math.min(groupSize, MAX_GROUP_SIZE));
 }
 

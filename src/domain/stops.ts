@@ -50,12 +50,12 @@ export function isModeLocked({ events }: OpenCount): boolean {
   return events.some(event => event.guestKey !== null || event.guestId !== null);
 }
 
-/** A changed `groupSize` is final: undoing an earlier event no longer moves it. */
+/** A `groupSize` in `setup` is final: undoing an earlier event no longer moves it. */
 export function editStop(count: OpenCount, setup: Partial<StopSetup>): TourChange {
   const stop = { ...count.stop, ...setup };
   return buildCountChange(count, {
     stop: { ...stop, mode: isModeLocked(count) ? count.stop.mode : stop.mode },
-    events: stop.groupSize === count.stop.groupSize ? [] : clearGroupSizeDeltas(count.events),
+    events: setup.groupSize === undefined ? [] : clearGroupSizeDeltas(count.events),
   });
 }
 
