@@ -41,9 +41,11 @@ export async function planRestore(
     await extractBackup(services, file, directory);
     const { createdAt, tourIds } = await readManifest(services.fileSystem, directory);
     const newTourIds: string[] = [];
+    const entityIds = new Set<string>();
     let newPhotoCount = 0;
     for (const [index, tourId] of tourIds.entries()) {
       const record = await readTour(services.fileSystem, directory, tourId);
+      addEntityIds(entityIds, record);
       if (!(await services.repository.hasTour(tourId))) {
         newTourIds.push(tourId);
         newPhotoCount += record.photos.length;
@@ -74,6 +76,16 @@ export async function readTour(
     }
   }
   return record;
+}
+
+/** Throws for an id that an earlier tour has, which the database would reject mid-restore. */
+function addEntityIds(entityIds: Set<string>, { stops, guests, photos }: TourRecord): void {
+  for (const { id } of [...stops, ...guests, ...photos]) {
+    if (entityIds.has(id)) {
+      throw new BackupError('damaged', `repeated id=${id}`);
+    }
+    entityIds.add(id);
+  }
 }
 
 async function extractBackup(

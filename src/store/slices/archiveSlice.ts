@@ -31,7 +31,7 @@ export const archiveSlice = createSlice({
   initialState,
   reducers: {
     archiveReset(state, { payload: tourCount }: PayloadAction<number>) {
-      return { ...initialState, tourCount, deletedTourIds: [...state.deletedTourIds] };
+      return { ...initialState, tourCount, deletedTourIds: state.deletedTourIds };
     },
     archivePageRequested(state) {
       state.status = 'loading';

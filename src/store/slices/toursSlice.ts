@@ -31,7 +31,14 @@ export const toursSlice = createSlice({
     tourChanged(state, action: PayloadAction<{ record: TourRecord; previousTour: Tour }>) {
       storeRecord(state, action.payload.record);
     },
+    purgedToursUnloaded(state, { payload: tourIds }: PayloadAction<string[]>) {
+      for (const tourId of tourIds) {
+        if (state.recordsById[tourId]?.tour.deletedAt !== null) {
+          delete state.recordsById[tourId];
+        }
+      }
+    },
   },
 });
 
-export const { tourLoaded, tourChanged } = toursSlice.actions;
+export const { tourLoaded, tourChanged, purgedToursUnloaded } = toursSlice.actions;

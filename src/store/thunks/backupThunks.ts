@@ -5,6 +5,7 @@ import type { ProgressListener } from '../../lib/ProgressListener';
 import type { PickedFile } from '../../services/FilePicker';
 import { discardPaths } from '../../services/temporaryFiles';
 import { storageStatusChanged } from '../slices/storageSlice';
+import { purgedToursUnloaded } from '../slices/toursSlice';
 import type { AppThunk } from '../types';
 import { requireEmptyQueue } from '../writeQueue';
 import { updateSettings } from './settingsThunks';
@@ -37,6 +38,9 @@ export function restoreBackup(
   onProgress: ProgressListener,
 ): AppThunk<Promise<void>> {
   return async (dispatch, _getState, services) => {
+    await requireEmptyQueue(services.writeQueue);
+    // A tour that was purged since launch is still in memory, where it would hide the restored one.
+    dispatch(purgedToursUnloaded(plan.newTourIds));
     try {
       await restoreTours(services, plan, onProgress);
     } finally {

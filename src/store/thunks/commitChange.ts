@@ -15,15 +15,22 @@ export function commitChange(record: TourRecord, change: TourChange): AppThunk {
   };
 }
 
-/** Commits what `rule` returns for the open stop, if there is one, and clears the result banner. */
+/**
+ * Commits what `rule` returns for the open stop, if there is one. The result banner is cleared,
+ * unless `keepsNotice` says that the change cannot make it untrue.
+ */
 export function changeOpenStop(
   rule: (count: OpenCount, context: ChangeContext) => TourChange | null,
+  { keepsNotice } = { keepsNotice: false },
 ): AppThunk {
   return (dispatch, getState, services) => {
     const count = selectOpenCount(getState());
     const change = count && rule(count, createChangeContext(services));
-    if (count !== null && change !== null) {
-      dispatch(commitChange(count.record, change));
+    if (count === null || change === null) {
+      return;
+    }
+    dispatch(commitChange(count.record, change));
+    if (!keepsNotice) {
       dispatch(noticeChanged(null));
     }
   };

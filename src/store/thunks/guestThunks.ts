@@ -20,7 +20,7 @@ import type { AppThunk } from '../types';
 import { changeOpenStop } from './commitChange';
 
 export function updateGuestDetails(guestId: string, details: GuestDetails): AppThunk {
-  return changeOpenStop(count => editGuest(count, guestId, details));
+  return changeOpenStop(count => editGuest(count, guestId, details), { keepsNotice: true });
 }
 
 export function setGuestExcused(guestId: string, isExcused: boolean): AppThunk {

@@ -41,7 +41,9 @@ export function countAgain(): AppThunk {
 }
 
 export function editOpenStop(setup: Partial<StopSetup>): AppThunk {
-  return changeOpenStop(count => editStop(count, setup));
+  return changeOpenStop(count => editStop(count, setup), {
+    keepsNotice: setup.groupSize === undefined,
+  });
 }
 
 export function saveOpenStop(): AppThunk {

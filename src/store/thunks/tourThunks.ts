@@ -9,6 +9,8 @@ import { commitChange } from './commitChange';
 
 export type TourDetails = Partial<Pick<Tour, 'title' | 'place' | 'rating' | 'notes'>>;
 
+type TourRule = (record: TourRecord, now: ZonedTime) => TourChange;
+
 export function requireTourRecord(state: RootState, tourId: string): TourRecord {
   const record = selectTourRecord(state, tourId);
   if (record === null) {
@@ -31,22 +33,28 @@ export function loadTour(tourId: string): AppThunk<Promise<TourRecord>> {
 }
 
 /** Commits what `rule` returns for a loaded tour. */
-export function changeTour(
-  tourId: string,
-  rule: (record: TourRecord, now: ZonedTime) => TourChange,
-): AppThunk {
+export function changeTour(tourId: string, rule: TourRule): AppThunk {
   return (dispatch, getState, { clock }) => {
     const record = requireTourRecord(getState(), tourId);
     dispatch(commitChange(record, rule(record, clock.getTime())));
   };
 }
 
+/** Drops an edit of a deleted tour: once its rows are purged, the write would block the queue. */
+function editTour(tourId: string, rule: TourRule): AppThunk {
+  return (dispatch, getState) => {
+    if (requireTourRecord(getState(), tourId).tour.deletedAt === null) {
+      dispatch(changeTour(tourId, rule));
+    }
+  };
+}
+
 export function updateTourDetails(tourId: string, details: TourDetails): AppThunk {
-  return changeTour(tourId, (record, now) => updateTour(record, details, now));
+  return editTour(tourId, (record, now) => updateTour(record, details, now));
 }
 
 export function updateStopName(tourId: string, stopId: string, name: string): AppThunk {
-  return changeTour(tourId, record => renameStop(record, stopId, name));
+  return editTour(tourId, record => renameStop(record, stopId, name));
 }
 
 export function finishRunningTour(): AppThunk {
