@@ -6,7 +6,9 @@ import nb from './locales/nb.json';
 
 function flattenMessages(messages, prefix = '') {
   return Object.entries(messages).flatMap(([key, value]) =>
-    typeof value === 'string' ? [[prefix + key, value]] : flattenMessages(value, `${prefix}${key}.`),
+    typeof value === 'string'
+      ? [[prefix + key, value]]
+      : flattenMessages(value, `${prefix}${key}.`),
   );
 }
 

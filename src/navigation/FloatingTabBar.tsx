@@ -6,17 +6,26 @@ import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DoubleTapGuard } from '../components/DoubleTapGuard';
 import { SegmentedControl } from '../components/SegmentedControl';
+import { useWindowLayout } from '../hooks/useWindowLayout';
 import { useLocalization } from '../i18n/useLocalization';
-import { spacing } from '../theme/tokens';
+import { size, spacing } from '../theme/tokens';
+
+const BAR_WIDTH = 244;
 
 export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useLocalization();
+  const { isPhoneLandscape } = useWindowLayout();
+  const safeArea = {
+    left: insets.left,
+    right: insets.right,
+    paddingBottom: Math.max(insets.bottom, spacing.md),
+  };
   const onHeightChange = useContext(BottomTabBarHeightCallbackContext);
   return (
     <View
       onLayout={event => onHeightChange?.(event.nativeEvent.layout.height)}
-      style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
-      <DoubleTapGuard style={styles.bar}>
+      style={[styles.container, safeArea]}>
+      <DoubleTapGuard style={isPhoneLandscape ? styles.sideBar : styles.bar}>
         <SegmentedControl
           role="tab"
           variant="floating"
@@ -35,11 +44,10 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
 const styles = StyleSheet.create({
   container: {
     position: 'absolute',
-    right: 0,
     bottom: 0,
-    left: 0,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
-  bar: { width: 244 },
+  bar: { width: BAR_WIDTH },
+  sideBar: { alignSelf: 'flex-end', width: size.sideColumnWidth, paddingRight: spacing.gutter },
 });

@@ -18,7 +18,10 @@ const TEXT_PAIRS = [
     .filter(({ background }) => background !== 'transparent')
     .map(({ foreground, background }) => [foreground, background]),
   ...['text', 'textSecondary', 'onPrimaryContainer'].flatMap(foreground =>
-    ['background', 'surface', 'surfaceMuted', 'primaryContainer'].map(background => [foreground, background]),
+    ['background', 'surface', 'surfaceMuted', 'primaryContainer'].map(background => [
+      foreground,
+      background,
+    ]),
   ),
 ];
 

@@ -75,7 +75,7 @@ export const PALETTES = {
   /** The complete Counter and the running tour's card. */
   success: successColors,
   /** The touch lock and the camera screens. */
-  black: { ...darkColors, background: '#000000' },
+  black: { ...darkColors, background: '#000000', scrim: '#000000a6' },
 } satisfies Record<string, Colors>;
 
 export type ThemeName = keyof typeof PALETTES;

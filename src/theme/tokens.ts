@@ -6,7 +6,9 @@ export const size = {
   touchTarget: 48,
   button: 56,
   maxContentWidth: 600,
-};
+  /** The column of actions on a phone in landscape. */
+  sideColumnWidth: '42%',
+} as const;
 
 export const shadow = {
   card: '0 1px 4px rgba(24, 33, 29, 0.07)',

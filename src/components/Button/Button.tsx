@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
   tile: {
     flexDirection: 'column',
     gap: 2,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radius.card,
   },
 });

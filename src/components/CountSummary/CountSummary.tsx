@@ -14,6 +14,7 @@ import { MAX_BANNER_FONT_SCALE } from '../../theme/typography';
 import { ThemeContext, useTheme } from '../../theme/useTheme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { Callout } from '../Callout';
 import { getFigureColor } from '../CountFigure';
 
 /** Keeps the count and the missing figure in view on the screens above the Counter. */
@@ -40,12 +41,14 @@ export function CountSummary() {
           {getDisplayedFigure(stop)}
         </AppText>
         <View style={styles.texts}>
-          <AppText
-            variant="caption"
-            color={status === 'unverified' ? 'onWarningContainer' : 'textSecondary'}
-            maxFontSizeMultiplier={MAX_BANNER_FONT_SCALE}>
-            {formatFigureCaption(stop)}
-          </AppText>
+          {status !== 'unverified' && (
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              maxFontSizeMultiplier={MAX_BANNER_FONT_SCALE}>
+              {formatFigureCaption(stop)}
+            </AppText>
+          )}
           {missingCount !== null && (
             <AppText variant="heading" maxFontSizeMultiplier={MAX_BANNER_FONT_SCALE}>
               {t('counter.missing', { missingCount })}
@@ -65,6 +68,15 @@ export function CountSummary() {
           onPress={() => navigation.goBack()}
           style={styles.button}
         />
+        {status === 'unverified' && (
+          <View style={styles.warning}>
+            <Callout
+              severity="warning"
+              message={formatFigureCaption(stop)}
+              maxFontScale={MAX_BANNER_FONT_SCALE}
+            />
+          </View>
+        )}
       </ThemeContext>
     </View>
   );
@@ -85,4 +97,5 @@ const styles = StyleSheet.create({
   // The texts take the free width, unless the button wraps onto a line of its own.
   texts: { flexGrow: 99, flexBasis: 80 },
   button: { flexGrow: 1 },
+  warning: { width: '100%' },
 });

@@ -14,11 +14,11 @@ export function fitDotGrid(dotCount: number, width: number, maxHeight: number): 
   if (dotCount > MAX_DOT_COUNT) {
     return null;
   }
-  const grids = COLUMN_COUNTS.map(columnCount => ({
-    columnCount,
-    rowCount: Math.ceil(dotCount / columnCount),
-    cellSize: Math.min(Math.floor(width / columnCount), MAX_CELL_SIZE),
-  }));
+  const grids = COLUMN_COUNTS.map(maxColumnCount => {
+    const rowCount = Math.max(Math.ceil(dotCount / maxColumnCount), 1);
+    const cellSize = Math.min(Math.floor(width / maxColumnCount), MAX_CELL_SIZE);
+    return { columnCount: Math.ceil(dotCount / rowCount), rowCount, cellSize };
+  });
   return (
     grids.find(
       ({ rowCount, cellSize }) => cellSize >= MIN_CELL_SIZE && rowCount * cellSize <= maxHeight,

@@ -23,10 +23,11 @@ export function Screen({ header, footer, backdrop, bottomInset, children }: Scre
   const { isPhoneLandscape } = useWindowLayout();
   const hasWriteFailure = useAppSelector(state => state.storage.hasWriteFailure);
   const hasSideFooter = isPhoneLandscape && Boolean(footer);
+  const footerInset = bottomInset ?? insets.bottom;
   const safeArea = {
     paddingTop: insets.top,
     paddingRight: insets.right,
-    paddingBottom: bottomInset ?? insets.bottom,
+    paddingBottom: hasSideFooter ? insets.bottom : footerInset,
     paddingLeft: insets.left,
   };
   return (
@@ -47,7 +48,16 @@ export function Screen({ header, footer, backdrop, bottomInset, children }: Scre
           <View style={[styles.fill, hasSideFooter && styles.columns]}>
             <View style={styles.fill}>{children}</View>
             {footer && (
-              <View style={[styles.footer, hasSideFooter && styles.sideFooter]}>{footer}</View>
+              <View
+                style={[
+                  styles.footer,
+                  hasSideFooter && [
+                    styles.sideFooter,
+                    { marginBottom: footerInset - insets.bottom },
+                  ],
+                ]}>
+                {footer}
+              </View>
             )}
           </View>
         </View>
@@ -68,5 +78,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
-  sideFooter: { width: '42%', justifyContent: 'flex-end', paddingLeft: 0 },
+  sideFooter: { width: size.sideColumnWidth, justifyContent: 'flex-end', paddingLeft: 0 },
 });

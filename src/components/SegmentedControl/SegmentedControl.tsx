@@ -55,7 +55,7 @@ export function SegmentedControl<Value extends string>({
       style={[
         styles.track,
         variant === 'floating' && styles.floating,
-        { backgroundColor: colors[colorNames.track] },
+        { backgroundColor: colors[colorNames.track], borderColor: colors.border },
       ]}>
       <View
         role={role === 'tab' ? 'tablist' : 'radiogroup'}
@@ -98,7 +98,7 @@ export function SegmentedControl<Value extends string>({
 
 const styles = StyleSheet.create({
   track: { padding: 3, borderRadius: radius.pill },
-  floating: { padding: 6, boxShadow: shadow.floating },
+  floating: { padding: 5, borderWidth: 1, boxShadow: shadow.floating },
   options: { flexDirection: 'row' },
   indicator: {
     position: 'absolute',

@@ -27,7 +27,7 @@ export function GroupSizeField({ control, isOptional }: GroupSizeFieldProps) {
     fieldState,
   } = useController({ control, name: 'groupSize' });
   const error = fieldState.error?.message as GroupSizeError | undefined;
-  const focusColor = isFocused ? colors.primary : colors.surface;
+  const focusColor = isFocused ? colors.primary : colors.border;
   return (
     <Section
       label={joinDetails(
@@ -46,7 +46,7 @@ export function GroupSizeField({ control, isOptional }: GroupSizeFieldProps) {
           aria-label={t('setup.groupSize')}
           variant="figure"
           inputMode="numeric"
-          placeholder={isFocused ? '' : '–'}
+          placeholder={isFocused ? '' : '?'}
           selectTextOnFocus
           value={value}
           onChangeText={onChange}
@@ -73,5 +73,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderWidth: 1.5,
   },
-  input: { flex: 1, height: 92, textAlign: 'center' },
+  input: { flex: 1, height: 76, textAlign: 'center' },
 });

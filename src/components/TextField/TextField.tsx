@@ -57,7 +57,7 @@ export function TextField({ label, ...inputProps }: TextFieldProps) {
 const styles = StyleSheet.create({
   box: { paddingHorizontal: spacing.lg, borderRadius: radius.input, borderWidth: 1.5 },
   singleLineBox: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  singleLineInput: { flex: 1, minHeight: size.touchTarget + spacing.xs },
+  singleLineInput: { flex: 1, minHeight: size.touchTarget },
   multilineInput: {
     minHeight: 112,
     maxHeight: 220,

@@ -40,5 +40,5 @@ export function TourFields({ value, onChange, hasTitleField }: TourFieldsProps) 
 }
 
 const styles = StyleSheet.create({
-  addPlace: { alignSelf: 'flex-start', marginTop: -spacing.sm, paddingHorizontal: spacing.xs },
+  addPlace: { alignSelf: 'flex-start', marginTop: -spacing.lg, paddingHorizontal: spacing.xs },
 });

@@ -6,6 +6,7 @@ import { getStopStatus } from '../../domain/stopFigures';
 import { useLocalization } from '../../i18n/useLocalization';
 import { useAppSelector } from '../../store/hooks';
 import { selectCurrentStop } from '../../store/selectors';
+import { spacing } from '../../theme/tokens';
 import { MAX_BANNER_FONT_SCALE } from '../../theme/typography';
 import { useCounterDensity } from './useCounterDensity';
 
@@ -46,7 +47,7 @@ export function CountReadout({ onTap }: CountReadoutProps) {
 }
 
 const styles = StyleSheet.create({
-  readout: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  readout: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', paddingTop: spacing.sm },
   caption: { minHeight: 46, justifyContent: 'center', paddingBottom: 10 },
   compactCaption: { minHeight: 32, paddingBottom: 6 },
 });

@@ -27,7 +27,10 @@ export function CounterControls(props: CounterProps) {
             <MissingGuestsRow onPress={buttons.guests.onPress} />
             <View style={styles.row}>
               {hasNfc ? (
-                <RowButton {...buttons.nfc} variant="regular" />
+                <RowButton
+                  {...buttons.nfc}
+                  variant={nfc.status === 'error' ? 'small' : 'regular'}
+                />
               ) : (
                 <AppText variant="detail" color="textSecondary" isCentered style={styles.nfcNote}>
                   {buttons.nfc.label}
@@ -75,6 +78,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   tallRow: { minHeight: 66 },
   centered: { alignItems: 'center' },
-  rowButton: { flexGrow: 1, flexShrink: 1, minWidth: '29%' },
+  rowButton: { flexGrow: 1, flexShrink: 1, minWidth: '26%' },
   nfcNote: { width: '45%', alignSelf: 'center' },
 });

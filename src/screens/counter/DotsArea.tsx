@@ -10,7 +10,7 @@ import { selectCurrentStop } from '../../store/selectors';
 import { spacing } from '../../theme/tokens';
 import { useCounterDensity } from './useCounterDensity';
 
-const MAX_DOTS_HEIGHT = 136;
+const MAX_DOTS_HEIGHT = 150;
 
 interface DotsAreaProps {
   isLocked?: boolean;
@@ -62,7 +62,7 @@ function StopDots() {
 const styles = StyleSheet.create({
   area: { flex: 1, justifyContent: 'flex-end', paddingVertical: spacing.sm },
   locked: { pointerEvents: 'none' },
-  dots: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.lg },
+  dots: { flex: 1, marginTop: spacing.sm, paddingHorizontal: spacing.lg },
   hint: { paddingBottom: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flex: 1 },

@@ -50,7 +50,7 @@ export const AttendanceRow = memo(function AttendanceRow({
       />
     ),
     present: (
-      <View style={styles.action}>
+      <View style={[styles.action, styles.presentMark]}>
         <Icon name="CircleCheck" color="primary" size={26} />
       </View>
     ),
@@ -71,4 +71,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  presentMark: { alignItems: 'flex-end' },
 });

@@ -13,8 +13,9 @@ import type { RootScreenProps } from '../../navigation/types';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectTourRecord } from '../../store/selectors';
 import { removePhoto } from '../../store/thunks/photoThunks';
+import { PALETTES } from '../../theme/colors';
 import { useSystemBarTheme } from '../../theme/systemBars';
-import { spacing } from '../../theme/tokens';
+import { radius, spacing } from '../../theme/tokens';
 import { ThemeContext } from '../../theme/useTheme';
 
 export function PhotoViewerScreen({ navigation, route }: RootScreenProps<'PhotoViewer'>) {
@@ -48,12 +49,14 @@ export function PhotoViewerScreen({ navigation, route }: RootScreenProps<'PhotoV
           </GestureDetector>
         }
         header={
-          <ScreenHeader
-            isCompact
-            title={photo && t('photos.position', { number: index + 1, total: photos.length })}
-            onBack={() => navigation.goBack()}>
-            <IconButton icon="Trash" label={t('photos.remove')} onPress={removalSheet.open} />
-          </ScreenHeader>
+          <View style={styles.header}>
+            <ScreenHeader
+              isCompact
+              title={photo && t('photos.position', { number: index + 1, total: photos.length })}
+              onBack={() => navigation.goBack()}>
+              <IconButton icon="Trash" label={t('photos.remove')} onPress={removalSheet.open} />
+            </ScreenHeader>
+          </View>
         }
         footer={
           <View style={styles.pager}>
@@ -90,5 +93,6 @@ export function PhotoViewerScreen({ navigation, route }: RootScreenProps<'PhotoV
 }
 
 const styles = StyleSheet.create({
+  header: { backgroundColor: PALETTES.black.scrim, borderRadius: radius.panel },
   pager: { flexDirection: 'row', justifyContent: 'flex-end', gap: spacing.md },
 });

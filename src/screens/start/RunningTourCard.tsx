@@ -39,7 +39,7 @@ export function RunningTourCard({ record, elapsedSec, onOpenMenu }: RunningTourC
                 {joinDetails(t('tour.running'), formatDuration(elapsedSec))}
               </AppText>
             </View>
-            <AppText variant="heading" style={styles.title}>
+            <AppText variant="heading" numberOfLines={2}>
               {formatTourTitle(record.tour)}
             </AppText>
           </View>
@@ -59,6 +59,5 @@ const styles = StyleSheet.create({
   heading: { gap: 2, paddingRight: size.touchTarget + spacing.sm },
   status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   statusDot: { width: 8, height: 8, borderRadius: radius.pill },
-  title: { fontSize: 23, lineHeight: 28 },
   menuButton: { position: 'absolute', top: spacing.lg, right: spacing.lg },
 });

@@ -1,9 +1,9 @@
-import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { PhotoImage } from '../../components/PhotoImage';
 import { ScalePressable } from '../../components/ScalePressable';
 import { Spinner } from '../../components/Spinner';
+import { MAX_PHOTO_COUNT } from '../../domain/limits';
 import type { Photo } from '../../domain/types';
 import { useLocalization } from '../../i18n/useLocalization';
 import { radius, spacing } from '../../theme/tokens';
@@ -20,20 +20,22 @@ interface PhotoGridProps {
 export function PhotoGrid({ photos, isProcessing, onOpen, onAdd }: PhotoGridProps) {
   const { t } = useLocalization();
   const { colors } = useTheme();
+  const columnCount = Math.max(photos.length + 1, MAX_PHOTO_COUNT);
+  const cellStyle = [styles.cell, { width: `${100 / columnCount}%` } as const];
   const tintedTile = [styles.tile, { backgroundColor: colors.primaryContainer }];
   return (
     <View style={styles.grid}>
       {photos.map((photo, index) => (
-        <GridCell key={photo.id}>
+        <View key={photo.id} style={cellStyle}>
           <ScalePressable
             aria-label={t('photos.photo', { number: index + 1 })}
             onPress={() => onOpen(photo.id)}
             style={styles.tile}>
             <PhotoImage photo={photo} variant="thumbnail" />
           </ScalePressable>
-        </GridCell>
+        </View>
       ))}
-      <GridCell>
+      <View style={cellStyle}>
         {isProcessing ? (
           <View style={tintedTile}>
             <Spinner label={t('photos.processing')} />
@@ -43,18 +45,14 @@ export function PhotoGrid({ photos, isProcessing, onOpen, onAdd }: PhotoGridProp
             <Icon name="ImagePlus" color="onPrimaryContainer" size={26} />
           </ScalePressable>
         )}
-      </GridCell>
+      </View>
     </View>
   );
 }
 
-function GridCell({ children }: PropsWithChildren) {
-  return <View style={styles.cell}>{children}</View>;
-}
-
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
-  cell: { width: '25%', padding: spacing.xs },
+  grid: { flexDirection: 'row', margin: -spacing.xs },
+  cell: { padding: spacing.xs },
   tile: {
     aspectRatio: 1,
     alignItems: 'center',

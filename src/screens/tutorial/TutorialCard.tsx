@@ -1,11 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import type { PropsWithChildren } from 'react';
+import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useAnimatedNumber } from '../../animations/useAnimatedNumber';
-import { AppText } from '../../components/AppText';
-import { ScreenTitle } from '../../components/ScreenTitle';
 import { ScrollContent } from '../../components/ScrollContent';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useLocalization } from '../../i18n/useLocalization';
 import { spacing } from '../../theme/tokens';
 import { ReadPractice } from './ReadPractice';
 import { StopsPractice } from './StopsPractice';
@@ -14,6 +11,8 @@ import { VolumePractice } from './VolumePractice';
 
 export const TUTORIAL_TOPICS = ['volume', 'tap', 'read', 'stops'] as const;
 
+export type TutorialTopic = (typeof TUTORIAL_TOPICS)[number];
+
 const PRACTICES = {
   volume: VolumePractice,
   tap: TapPractice,
@@ -21,25 +20,19 @@ const PRACTICES = {
   stops: StopsPractice,
 };
 
-interface TutorialCardProps {
-  topic: (typeof TUTORIAL_TOPICS)[number];
+interface TutorialCardProps extends PropsWithChildren {
+  topic: TutorialTopic;
 }
 
-export function TutorialCard({ topic }: TutorialCardProps) {
-  const { t } = useLocalization();
-  const title = t(`tutorial.${topic}.title`);
+export function TutorialCard({ topic, children }: TutorialCardProps) {
   const opacity = useAnimatedNumber(1, 0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   const Practice = PRACTICES[topic];
-  useAnnouncement(title);
   return (
     <ScrollContent>
       <Animated.View style={[styles.card, fadeStyle]}>
         <Practice />
-        <View style={styles.texts}>
-          <ScreenTitle title={title} />
-          <AppText color="textSecondary">{t(`tutorial.${topic}.message`)}</AppText>
-        </View>
+        {children}
       </Animated.View>
     </ScrollContent>
   );
@@ -47,5 +40,4 @@ export function TutorialCard({ topic }: TutorialCardProps) {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: spacing.lg },
-  texts: { gap: spacing.sm, paddingHorizontal: spacing.xs },
 });

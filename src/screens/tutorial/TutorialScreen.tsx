@@ -1,11 +1,12 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { InlineAction } from '../../components/InlineAction';
 import { Screen } from '../../components/Screen';
 import { usePageSwipe } from '../../hooks/usePageSwipe';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { useLocalization } from '../../i18n/useLocalization';
 import type { RootScreenProps } from '../../navigation/types';
 import { useAppDispatch } from '../../store/hooks';
@@ -13,6 +14,7 @@ import { updateSettings } from '../../store/thunks/settingsThunks';
 import { spacing } from '../../theme/tokens';
 import { PageDots } from './PageDots';
 import { TUTORIAL_TOPICS, TutorialCard } from './TutorialCard';
+import { TutorialText } from './TutorialText';
 
 export function TutorialScreen({
   navigation,
@@ -22,7 +24,8 @@ export function TutorialScreen({
   const dispatch = useAppDispatch();
   const [pageIndex, setPageIndex] = useState(0);
   const pageCount = TUTORIAL_TOPICS.length;
-  const topic = TUTORIAL_TOPICS[pageIndex];
+  const topic = TUTORIAL_TOPICS[pageIndex] ?? TUTORIAL_TOPICS[0];
+  const { isPhoneLandscape } = useWindowLayout();
 
   function finishTutorial() {
     if (route.name === 'Tutorial') {
@@ -57,13 +60,20 @@ export function TutorialScreen({
       }
       footer={
         <>
+          {isPhoneLandscape && (
+            <ScrollView>
+              <TutorialText topic={topic} />
+            </ScrollView>
+          )}
           <PageDots pageCount={pageCount} pageIndex={pageIndex} />
           <Button label={t('common.continue')} onPress={() => stepPage(1)} />
         </>
       }>
       <GestureDetector gesture={swipeGesture} touchAction="pan-y">
         <View collapsable={false} style={styles.page}>
-          {topic && <TutorialCard key={topic} topic={topic} />}
+          <TutorialCard key={topic} topic={topic}>
+            {!isPhoneLandscape && <TutorialText topic={topic} />}
+          </TutorialCard>
         </View>
       </GestureDetector>
     </Screen>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { classifyInput, type CountInput } from '../../domain/counting';
 import type { CountNotice } from '../../domain/countOutcome';
 import type { CountMode } from '../../domain/types';
@@ -12,11 +12,14 @@ export function usePracticeTour(mode: CountMode) {
   const services = useServices();
   const [count, setCount] = useState(() => startPracticeTour(mode, createChangeContext(services)));
   const [notice, setNotice] = useState<CountNotice | null>(null);
+  // Two presses can arrive before the next render.
+  const latestCountRef = useRef(count);
 
   function recordInput(input: CountInput) {
-    const outcome = classifyInput(count, input, createChangeContext(services));
+    const outcome = classifyInput(latestCountRef.current, input, createChangeContext(services));
     playOutcomeFeedback(services.haptics, outcome);
-    setCount(applyPracticeChange(count.record, outcome.change));
+    latestCountRef.current = applyPracticeChange(latestCountRef.current.record, outcome.change);
+    setCount(latestCountRef.current);
     setNotice(outcome.notice);
   }
 
