@@ -9,7 +9,7 @@ import typescript from 'typescript-eslint';
 
 const APP_FILES = ['App.tsx', 'src/**/*.{ts,tsx}'];
 const JEST_FILES = ['**/*.test.{ts,tsx}', 'test/**/*.{ts,tsx}'];
-const UNTYPED_FILES = [...JEST_FILES, 'e2e/**/*.ts', '**/*.{js,mjs}'];
+const UNTYPED_FILES = [...JEST_FILES, 'e2e/**/*.ts', 'playwright.config.ts', '**/*.{js,mjs}'];
 
 const TOOLING_IMPORTS = {
   regex: '^\\.{1,2}/(.*/)?(dev|test|e2e|bench)/',

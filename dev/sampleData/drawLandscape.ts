@@ -3,7 +3,7 @@ import { drawJpeg } from '../standIns/drawJpeg';
 const SKY_HUES = [200, 30, 215, 345, 185];
 
 /** Draws a fjord whose colours and peaks depend on `seed`. */
-export function drawLandscape(seed: number, width: number, height: number): Promise<Uint8Array> {
+export function drawLandscape(seed: number, width: number, height: number): Uint8Array {
   const skyHue = SKY_HUES[seed % SKY_HUES.length] ?? 0;
   return drawJpeg({ width, height, jpegQuality: 70 }, context => {
     context.scale(width, height);

@@ -69,9 +69,7 @@ export async function insertSampleTours(
     const record = buildSampleTour(sample, firstStart - 3 * index * DAY_MS, services.generateId);
     const photos: Photo[] = [];
     while (photos.length < (PHOTO_COUNTS[index] ?? 0)) {
-      const path = fileSystem.writeTemporaryFile(
-        await drawLandscape(index + photos.length, 1600, 1200),
-      );
+      const path = fileSystem.writeTemporaryFile(drawLandscape(index + photos.length, 1600, 1200));
       photos.push(await createPhoto(services, record.tour.id, path));
     }
     await services.repository.insertTour({ ...record, photos });

@@ -54,6 +54,7 @@ export function SimulatorPanel({ simulator }: { simulator: Simulator }) {
         <div className="buttons">
           <DeviceCheckbox device={device} field="failsWrites" label="Fail writes" />
           <DeviceCheckbox device={device} field="failsReads" label="Fail reads" />
+          <DeviceCheckbox device={device} field="isDatabasePaused" label="Pause database" />
         </div>
         <div className="buttons">
           <button onClick={() => restartAfter(loadSampleTours)}>Load sample tours</button>

@@ -15,7 +15,7 @@ export function DeviceCheckbox({
   device,
   field,
   label,
-}: ControlProps<'usesWebcam' | 'failsWrites' | 'failsReads'>) {
+}: ControlProps<'usesWebcam' | 'failsWrites' | 'failsReads' | 'isDatabasePaused'>) {
   const isChecked = useDeviceState(device, state => state[field]);
   return (
     <label className="checkbox">

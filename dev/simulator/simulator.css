@@ -92,9 +92,9 @@
   }
   .checkbox {
     display: flex;
-    flex: 1;
+    flex: 1 0 auto;
     align-items: center;
-    gap: 6px;
+    gap: 2px;
     accent-color: #087a54;
   }
   .log-section {

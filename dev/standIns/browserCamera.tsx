@@ -48,15 +48,15 @@ export function createBrowserCamera(device: SimulatedDevice, fileSystem: MemoryF
   function PhotoCameraView({ ref, onError }: PhotoCameraViewProps) {
     const videoRef = useRef<HTMLVideoElement>(null);
     useImperativeHandle(ref, () => ({
-      async capturePhoto() {
+      capturePhoto() {
         const video = videoRef.current;
         const jpeg =
           video === null
-            ? await drawLandscape(fileSystem.files.size, 4032, 3024)
-            : await drawJpeg({ width: video.videoWidth, height: video.videoHeight }, context =>
+            ? drawLandscape(fileSystem.files.size, 4032, 3024)
+            : drawJpeg({ width: video.videoWidth, height: video.videoHeight }, context =>
                 context.drawImage(video, 0, 0),
               );
-        return fileSystem.writeTemporaryFile(jpeg);
+        return Promise.resolve(fileSystem.writeTemporaryFile(jpeg));
       },
     }));
     return <Viewfinder device={device} videoRef={videoRef} onError={onError} />;

@@ -24,7 +24,7 @@ export function createBrowserFileServices(device: SimulatedDevice, fileSystem: M
     const scale = Math.min(maxSidePixels / Math.max(bitmap.width, bitmap.height), 1);
     const width = Math.max(Math.round(bitmap.width * scale), 1);
     const height = Math.max(Math.round(bitmap.height * scale), 1);
-    const jpeg = await drawJpeg({ width, height, jpegQuality }, context =>
+    const jpeg = drawJpeg({ width, height, jpegQuality }, context =>
       context.drawImage(bitmap, 0, 0, width, height),
     );
     return { path: fileSystem.writeTemporaryFile(jpeg), width, height, bytes: jpeg.length };

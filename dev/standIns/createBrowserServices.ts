@@ -1,7 +1,6 @@
 import initSqlJs from 'sql.js';
 import sqlWasmUrl from 'sql.js/dist/sql-wasm.wasm?url';
 import { v4 as generateId } from 'uuid';
-import type { SqlDriver } from '../../src/database/SqlDriver';
 import { createSqliteRepository } from '../../src/database/sqliteRepository';
 import type { Settings } from '../../src/domain/settings';
 import { systemClock } from '../../src/services/Clock';
@@ -10,6 +9,7 @@ import { createBrowserCamera } from './browserCamera';
 import { createBrowserFileServices } from './browserFiles';
 import { createBrowserPersistence, loadSnapshot } from './browserPersistence';
 import { createMemoryFileSystem } from './memoryFileSystem';
+import { addSimulatedFaults } from './simulatedFaults';
 import type { SimulatedDevice } from './simulatedDevice';
 import { createSimulatedHardware } from './simulatedHardware';
 import { createSqlJsDriver } from './sqlJsDriver';
@@ -51,27 +51,4 @@ export async function createBrowserServices(device: SimulatedDevice) {
     generateId: () => generateId(),
   };
   return { services, fileSystem, persistence };
-}
-
-function addSimulatedFaults(
-  driver: SqlDriver,
-  device: SimulatedDevice,
-  onCommit: () => void,
-): SqlDriver {
-  return {
-    open: driver.open,
-    async queryRows(sql, parameters) {
-      if (device.getState().failsReads) {
-        throw new Error('Simulated read failure');
-      }
-      return driver.queryRows(sql, parameters);
-    },
-    async executeBatch(statements) {
-      if (device.getState().failsWrites) {
-        throw new Error('Simulated write failure');
-      }
-      await driver.executeBatch(statements);
-      onCommit();
-    },
-  };
 }

@@ -1,6 +1,6 @@
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 import wasmUrl from 'zxing-wasm/reader/zxing_reader.wasm?url';
-import { getCanvasContext } from './drawJpeg';
+import { createCanvasContext } from './drawJpeg';
 
 // The library's default location is a CDN.
 prepareZXingModule({ overrides: { locateFile: () => wasmUrl } });
@@ -11,7 +11,7 @@ export async function decodeFrame(video: HTMLVideoElement): Promise<string[]> {
   if (videoWidth === 0) {
     return [];
   }
-  const context = getCanvasContext(new OffscreenCanvas(videoWidth, videoHeight));
+  const context = createCanvasContext(videoWidth, videoHeight);
   context.drawImage(video, 0, 0);
   const results = await readBarcodes(context.getImageData(0, 0, videoWidth, videoHeight));
   return results.map(result => result.text);

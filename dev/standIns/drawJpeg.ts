@@ -1,3 +1,5 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
+
 interface JpegOptions {
   width: number;
   height: number;
@@ -5,20 +7,22 @@ interface JpegOptions {
   jpegQuality?: number;
 }
 
-export async function drawJpeg(
+export function drawJpeg(
   { width, height, jpegQuality = 90 }: JpegOptions,
-  draw: (context: OffscreenCanvasRenderingContext2D) => void,
-): Promise<Uint8Array> {
-  const canvas = new OffscreenCanvas(width, height);
-  draw(getCanvasContext(canvas));
-  const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: jpegQuality / 100 });
-  return new Uint8Array(await blob.arrayBuffer());
+  draw: (context: CanvasRenderingContext2D) => void,
+): Uint8Array {
+  const context = createCanvasContext(width, height);
+  draw(context);
+  // toBlob encodes in idle time, which takes seconds on a busy machine.
+  const dataUrl = context.canvas.toDataURL('image/jpeg', jpegQuality / 100);
+  return fromBase64(dataUrl.slice(dataUrl.indexOf(',') + 1));
 }
 
-export function getCanvasContext(canvas: OffscreenCanvas): OffscreenCanvasRenderingContext2D {
+export function createCanvasContext(width: number, height: number): CanvasRenderingContext2D {
+  const canvas = Object.assign(document.createElement('canvas'), { width, height });
   const context = canvas.getContext('2d', { willReadFrequently: true });
   if (context === null) {
-    throw new Error(`No 2D context: width=${canvas.width}, height=${canvas.height}`);
+    throw new Error(`No 2D context: width=${width}, height=${height}`);
   }
   return context;
 }

@@ -23,6 +23,8 @@ export interface DeviceState {
   usesWebcam: boolean;
   failsWrites: boolean;
   failsReads: boolean;
+  /** Holds every query and write, which shows the loading states. */
+  isDatabasePaused: boolean;
   isRotated: boolean;
   isPortraitLocked: boolean;
   log: string[];
@@ -40,6 +42,7 @@ export function createSimulatedDevice() {
     usesWebcam: false,
     failsWrites: false,
     failsReads: sessionStorage.getItem(FAIL_READS_KEY) === 'true',
+    isDatabasePaused: false,
     isRotated: false,
     isPortraitLocked: false,
     log: [],

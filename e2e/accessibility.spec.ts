@@ -1,0 +1,51 @@
+import axe from 'axe-core';
+import { SCENES, SETTLE_DELAY_MS } from './scenes';
+import { expect, test } from './support/test';
+
+const MIN_TARGET_SIZE = 48;
+
+test.use({ viewport: { width: 390, height: 844 } });
+
+async function listSeriousViolations(page) {
+  await page.evaluate(axe.source);
+  const { violations } = await page.evaluate(() =>
+    window.axe.run({ exclude: '#simulator' }, { resultTypes: ['violations'] }),
+  );
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}`));
+}
+
+function listSmallTargets(page) {
+  return page
+    .locator(
+      ':is(button, input, textarea, [role=radio], [role=tab], [role=switch], [role=checkbox]):not(#simulator *)',
+    )
+    .filter({ visible: true })
+    .evaluateAll(
+      (targets, minSize) =>
+        targets
+          .filter(target => Math.min(target.offsetWidth, target.offsetHeight) < minSize)
+          .map(target => `small target: ${target.ariaLabel ?? target.textContent}`),
+      MIN_TARGET_SIZE,
+    );
+}
+
+for (const [sceneName, visitScene] of Object.entries(SCENES)) {
+  test(`${sceneName} reaches no state with an accessibility problem`, async ({
+    page,
+    app,
+    simulator,
+  }) => {
+    const problems = [];
+    async function captureState(stateName) {
+      await page.waitForTimeout(SETTLE_DELAY_MS);
+      const findings = [...(await listSeriousViolations(page)), ...(await listSmallTargets(page))];
+      problems.push(...findings.map(finding => `${stateName}: ${finding}`));
+    }
+
+    await visitScene({ app, simulator, captureState });
+
+    expect(problems).toEqual([]);
+  });
+}
