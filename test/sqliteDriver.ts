@@ -4,5 +4,6 @@ import { createSqlJsDriver } from '../dev/standIns/sqlJsDriver';
 /** Resolves with a driver for a new, empty SQLite database in memory. */
 export async function createTestSqlDriver() {
   const { Database } = await initSqlJs();
-  return createSqlJsDriver(new Database());
+  const database = new Database();
+  return { ...createSqlJsDriver(database), close: () => database.close() };
 }

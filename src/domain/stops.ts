@@ -6,7 +6,16 @@ import {
   tallyStop,
   type OpenCount,
 } from './openCount';
-import type { ChangeContext, Stop, StopSetup, TourChange, TourRecord, ZonedTime } from './types';
+import { getStopEvents } from './tourRecord';
+import type {
+  ChangeContext,
+  CountEvent,
+  Stop,
+  StopSetup,
+  TourChange,
+  TourRecord,
+  ZonedTime,
+} from './types';
 
 const FIRST_STOP_SETUP: StopSetup = { name: '', direction: 'up', mode: 'simple', groupSize: null };
 
@@ -90,7 +99,9 @@ export function reopenLastStop(record: TourRecord): TourChange | null {
     missingGuestIds: [],
     excusedGuestIds: [],
   };
-  return { tourId: stop.tourId, stops: [tallyStop(stop, record)] };
+  const events = getStopEvents(record, stop.id);
+  const count = { record, stop, events, guests: record.guests };
+  return buildCountChange(count, { removedEvents: listEventsOfRemovedGuests(events) });
 }
 
 /** Removes the open stop with the guests that its reads added. Guests excused at it rejoin. */
@@ -107,6 +118,17 @@ export function discardStop({ stop, guests }: OpenCount): TourChange {
 
 export function getStopTime(stop: Stop): ZonedTime {
   return { timestamp: stop.savedAt ?? stop.startedAt, utcOffsetMinutes: stop.utcOffsetMinutes };
+}
+
+/** A saved stop keeps these events. At an open one, their key or guest could count a second time. */
+function listEventsOfRemovedGuests(events: CountEvent[]): CountEvent[] {
+  const isDetached = ({ source, result, guestId, guestKey }: CountEvent) =>
+    guestId === null && result !== 'unknown' && (guestKey !== null || source === 'manual');
+  const keys = events.filter(isDetached).flatMap(event => event.guestKey ?? []);
+  return events.filter(
+    event =>
+      isDetached(event) || (event.guestId === null && keys.some(key => key === event.guestKey)),
+  );
 }
 
 /** Returns the size of `savedStop` plus the guests who rejoined at a stop that was discarded. */

@@ -7,7 +7,7 @@ import { createSqliteServices, launchStore } from './launchStore';
 import { runStep, stepsArbitrary } from './randomSteps';
 import { loadStoredRecords } from './storedData';
 
-/** For a longer search: PROPERTY_SEED=7 PROPERTY_RUNS=1000 npx jest properties */
+/** For a longer search: PROPERTY_SEED=7 PROPERTY_RUNS=300 npx jest properties */
 const SEED = Number(process.env.PROPERTY_SEED ?? 20270612);
 const RUN_COUNT = Number(process.env.PROPERTY_RUNS ?? 25);
 
@@ -37,7 +37,9 @@ function checkEachStep(assertState, isRelevant = () => true) {
       await runStep(phone, step);
       const isQueueEmpty = await phone.app.flushWrites();
       const after = selectOpenCount(phone.app.getState());
+      // A restart can bring back an event whose removal was never stored.
       const isAppended =
+        step[0] !== 'restartApp' &&
         before !== null &&
         after?.stop.id === before.stop.id &&
         after.events.length > before.events.length;
@@ -50,6 +52,7 @@ function checkEachStep(assertState, isRelevant = () => true) {
         await assertState(state);
       }
     }
+    phone.app.services.sqlDriver.close();
   });
   return fc.assert(property, { seed: SEED, numRuns: RUN_COUNT });
 }

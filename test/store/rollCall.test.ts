@@ -1,7 +1,7 @@
 import { listAttendance } from '../../src/domain/attendance';
 import { selectOpenCount } from '../../src/store/selectors';
 import { deleteGuest, unmarkGuest } from '../../src/store/thunks/guestThunks';
-import { countAgain, discardOpenStop } from '../../src/store/thunks/stopThunks';
+import { countAgain, discardOpenStop, reopenCurrentStop } from '../../src/store/thunks/stopThunks';
 import { THREE_GUESTS } from '../domain/guestEntries';
 import { launchCounter } from './launchStore';
 
@@ -173,6 +173,18 @@ describe('removing a guest', () => {
     removeGuest('Ida', lowersGroupSize);
 
     expect(app.getFigures()).toBe(expectedFigures);
+  });
+
+  it('does not let their key count twice at a reopened stop', () => {
+    app.scanCodes('T1', 'T2');
+    app.startNextStop();
+    removeGuest('Ida', false);
+    app.dispatch(discardOpenStop());
+    app.dispatch(reopenCurrentStop());
+
+    app.scanCodes('T1', 'T1');
+
+    expect(app.getStop().counted).toBe(2);
   });
 
   it('who sits out does not lower the size again', () => {
