@@ -9,6 +9,7 @@ import { createChangeContext } from '../src/services/changeContext';
 import { advanceTime, setAppState, setUpDevice } from './device';
 import { createFakeServices } from './fakeServices';
 
+const PRESS_EVENT = { nativeEvent: {} };
 const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
 /** Runs `action`, and then the promises and the timers that are due within `durationMs`. */
@@ -93,7 +94,7 @@ function getTopLayer() {
 
 export function pressControl(role, name) {
   const control = getTopLayer().getByRole(role, { name });
-  return runAction(() => fireEvent.press(control));
+  return runAction(() => fireEvent.press(control, PRESS_EVENT));
 }
 
 export function pressButton(name) {
@@ -126,7 +127,7 @@ export function typeText(label, text) {
 
 export async function tapCounter(tapCount = 1) {
   for (let index = 0; index < tapCount; index += 1) {
-    await runAction(() => fireEvent.press(screen.getByTestId('counter-tap-area')));
+    await runAction(() => fireEvent.press(screen.getByTestId('counter-tap-area'), PRESS_EVENT));
   }
 }
 

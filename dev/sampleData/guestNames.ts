@@ -19,3 +19,10 @@ export function createGuestEntries(guestCount: number): GuestListEntry[] {
     keys: [{ key: getTicketCode(index), kind: 'qr' }],
   }));
 }
+
+export function createGuestListCsv(guestCount: number): string {
+  const rows = createGuestEntries(guestCount).map(
+    ({ name, note }, index) => `${name},${getTicketCode(index)},${note}`,
+  );
+  return ['Name,Ticket,Cabin', ...rows].join('\n');
+}

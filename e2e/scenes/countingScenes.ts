@@ -10,7 +10,7 @@ export async function visitTutorial({ app, simulator, captureState }) {
   await app.figure.click({ clickCount: 3 });
   await captureState('tutorial-tap');
   await app.pressButton(t('common.continue'));
-  await app.getControl('button', t('tutorial.read.ticket')).dblclick();
+  await app.getRow(t('tutorial.read.ticket')).dblclick();
   await captureState('tutorial-read');
   await app.pressButton(t('common.continue'));
   await app.pressButton(t('counter.save'));

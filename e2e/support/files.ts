@@ -1,4 +1,4 @@
-import { createGuestEntries } from '../../dev/sampleData/guestNames';
+import { createGuestEntries, createGuestListCsv } from '../../dev/sampleData/guestNames';
 
 export function createFile(name, content) {
   return { name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) };
@@ -7,9 +7,8 @@ export function createFile(name, content) {
 /** Returns a CSV manifest with the names and ticket codes that it holds. */
 export function createGuestList(guestCount, extraRows = []) {
   const entries = createGuestEntries(guestCount);
-  const rows = entries.map(({ name, keys, note }) => `${name},${keys[0].key},${note}`);
   return {
-    file: createFile('manifest.csv', ['Name,Ticket,Cabin', ...rows, ...extraRows].join('\n')),
+    file: createFile('manifest.csv', [createGuestListCsv(guestCount), ...extraRows].join('\n')),
     names: entries.map(entry => entry.name),
     codes: entries.map(entry => entry.keys[0].key),
   };

@@ -27,7 +27,7 @@ export function countParticipants(guests: Guest[]): number {
   return guests.filter(guest => !isExcused(guest)).length;
 }
 
-export function hasKey(guest: Guest, key: string | null): boolean {
+export function hasKey(guest: Pick<Guest, 'keys'>, key: string | null): boolean {
   return guest.keys.some(guestKey => guestKey.key === key);
 }
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import {
   doublePressButton,
+  pressAndroidBack,
   pressButton,
   pressControl,
   scanCode,
@@ -102,6 +103,14 @@ describe('typed names', () => {
     await renderOpenStopPreview('Mei Tanaka');
 
     await pressButton('Back');
+
+    expect(screen.getByLabelText('Type or paste names')).toHaveDisplayValue('Mei Tanaka');
+  });
+
+  it('are still there after Android back from the preview', async () => {
+    await renderOpenStopPreview('Mei Tanaka');
+
+    await pressAndroidBack();
 
     expect(screen.getByLabelText('Type or paste names')).toHaveDisplayValue('Mei Tanaka');
   });

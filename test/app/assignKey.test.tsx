@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton, readCard, scanCode } from '../renderApp';
-import { renderGuestCounter, renderOpenStopPreview, renderScanner } from './helpers/flows';
+import {
+  previewTypedGuests,
+  renderGuestCounter,
+  renderOpenStopPreview,
+  renderScanner,
+} from './helpers/flows';
 import { getBanner, getButton, queryButton } from './helpers/queries';
 import { TICKETS } from './helpers/tours';
 
@@ -71,4 +76,17 @@ it('is not offered for a known code', async () => {
   await scanCode(TICKETS.anna);
 
   expect(queryButton('Assign to guest')).toBeNull();
+});
+
+it('is still offered after the guide adds the guest by name', async () => {
+  const services = await renderGuestCounter();
+  await readCard(services, '04A1B2C3');
+  await pressButton('Who’s missing');
+  await pressButton('Add guests');
+  await previewTypedGuests('Mei Tanaka');
+
+  await pressButton('Add 1 guest');
+  await pressButton('Done');
+
+  expect(getButton('Assign to guest')).toBeVisible();
 });

@@ -182,4 +182,14 @@ describe('leaving', () => {
 
     expect(screen.getByText(/^No tours yet/)).toBeVisible();
   });
+
+  it('asks before dropping a typed group size', async () => {
+    await renderStart();
+    await pressButton('New count');
+    await typeText('Group size', '48');
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Discard what you entered?')).toBeVisible();
+  });
 });

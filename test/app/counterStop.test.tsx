@@ -83,6 +83,18 @@ describe('editing the stop', () => {
 
     expect(screen.getByRole('radio', { name: 'Simple' })).toBeDisabled();
   });
+
+  it('keeps a typed size when a discard is cancelled', async () => {
+    await renderCounter({ groupSize: 5 });
+    await tapCounter(2);
+    await pressButton('Edit stop');
+    await typeText('Group size', '9');
+    await pressButton('Discard this count');
+
+    await pressButton('Cancel');
+
+    expect(screen.getByText('Missing: 7')).toBeVisible();
+  });
 });
 
 describe('saving a stop for 3 guests', () => {

@@ -1,1 +1,1 @@
-export { DoubleTapGuard } from './DoubleTapGuard';
+export { DOUBLE_TAP_INTERVAL_MS, DoubleTapGuard } from './DoubleTapGuard';

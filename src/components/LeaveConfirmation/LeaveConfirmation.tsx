@@ -8,10 +8,16 @@ export interface LeaveConfirmationProps {
   hasInput: boolean;
   /** A ref, because the screen submits and leaves before it renders again. */
   isSubmittedRef: RefObject<boolean>;
+  /** Set while going back only returns to an earlier step of the screen. */
+  onStepBack?: () => void;
 }
 
 /** Asks before any way of going back drops what the guide typed. */
-export function LeaveConfirmation({ hasInput, isSubmittedRef }: LeaveConfirmationProps) {
+export function LeaveConfirmation({
+  hasInput,
+  isSubmittedRef,
+  onStepBack,
+}: LeaveConfirmationProps) {
   const { t } = useLocalization();
   const navigation = useNavigation();
   const sheet = useSheet<NavigationAction>();
@@ -20,6 +26,8 @@ export function LeaveConfirmation({ hasInput, isSubmittedRef }: LeaveConfirmatio
   usePreventRemove(hasInput, ({ data: { action } }) => {
     if (isSubmittedRef.current) {
       navigation.dispatch(action);
+    } else if (onStepBack !== undefined) {
+      onStepBack();
     } else {
       sheet.open(action);
     }

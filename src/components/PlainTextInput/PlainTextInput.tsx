@@ -18,6 +18,7 @@ export function PlainTextInput({ variant = 'body', style, ...inputProps }: Plain
       maxFontSizeMultiplier={getMaxFontScale(variant)}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
+      disableFullscreenUI
       {...inputProps}
       style={[styles.input, { fontFamily, fontSize, color: colors.text }, style]}
     />

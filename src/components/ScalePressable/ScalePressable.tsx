@@ -28,6 +28,8 @@ export function ScalePressable({ style, ...pressableProps }: ScalePressableProps
     <AnimatedPressable
       role="button"
       {...pressableProps}
+      // The Counter counts every touch that reaches it.
+      onTouchStart={event => event.stopPropagation()}
       onPressIn={() => scale.set(withTiming(PRESSED_SCALE, timing.short))}
       onPressOut={() => scale.set(withTiming(1, timing.short))}
       style={[style, pressableProps.disabled && styles.disabled, scaleStyle]}

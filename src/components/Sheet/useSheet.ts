@@ -1,5 +1,5 @@
 import { useCallback, useRef, useState } from 'react';
-import { Platform } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 
 export interface SheetState<Content> {
   isOpen: boolean;
@@ -23,6 +23,8 @@ export function useSheet<Content = void>(): SheetState<Content> {
   const pendingAction = useRef<(() => void) | null>(null);
 
   const open = useCallback((nextContent: Content) => {
+    // The sheet only avoids a keyboard that opens after it.
+    Keyboard.dismiss();
     setContent(nextContent);
     setIsOpen(true);
   }, []);

@@ -12,7 +12,8 @@ export function Spinner({ label }: SpinnerProps) {
   const { colors } = useTheme();
   return (
     <ActivityIndicator
-      aria-label={label ?? t('common.loading')}
+      accessible
+      accessibilityLabel={label ?? t('common.loading')}
       color={colors.primary}
       style={styles.spinner}
     />

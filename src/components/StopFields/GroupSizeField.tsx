@@ -46,6 +46,7 @@ export function GroupSizeField({ control, isOptional }: GroupSizeFieldProps) {
           aria-label={t('setup.groupSize')}
           variant="figure"
           inputMode="numeric"
+          returnKeyType="done"
           placeholder={isFocused ? '' : '?'}
           selectTextOnFocus
           value={value}

@@ -29,6 +29,7 @@ export function AddGuestsScreen({ navigation }: RootScreenProps<'AddGuests'>) {
   const tourSheet = useSheet();
   const isSubmittedRef = useRef(false);
   const hasText = text.trim() !== '';
+  const closePreview = () => setSource(null);
 
   function handleAdd(entries: GuestListEntry[]) {
     if (!isSubmittedRef.current) {
@@ -87,7 +88,7 @@ export function AddGuestsScreen({ navigation }: RootScreenProps<'AddGuests'>) {
         <GuestPreview
           source={source}
           onChange={setSource}
-          onBack={() => setSource(null)}
+          onBack={closePreview}
           onAdd={handleAdd}
         />
       )}
@@ -97,7 +98,11 @@ export function AddGuestsScreen({ navigation }: RootScreenProps<'AddGuests'>) {
           onCancel={tourSheet.close}
         />
       </Sheet>
-      <LeaveConfirmation hasInput={hasText || source !== null} isSubmittedRef={isSubmittedRef} />
+      <LeaveConfirmation
+        hasInput={hasText || source !== null}
+        isSubmittedRef={isSubmittedRef}
+        onStepBack={source === null ? undefined : closePreview}
+      />
     </>
   );
 }

@@ -36,6 +36,7 @@ export function CountSetupScreen({ navigation }: RootScreenProps<'CountSetup'>) 
     getNextStopSetup(record),
   );
   const mode = useWatch({ control, name: 'mode' });
+  const hasTypedStop = Boolean(formState.dirtyFields.name ?? formState.dirtyFields.groupSize);
   const isSubmittedRef = useRef(false);
 
   const guests = useAppSelector(selectExpectedGuests);
@@ -82,9 +83,7 @@ export function CountSetupScreen({ navigation }: RootScreenProps<'CountSetup'>) 
         <TourFields value={tourSetup} onChange={setTourSetup} hasTitleField={stopIndex === 0} />
       </ScrollContent>
       <LeaveConfirmation
-        hasInput={
-          hasPendingGuests || tourSetup !== initialTourSetup || formState.dirtyFields.name === true
-        }
+        hasInput={hasPendingGuests || tourSetup !== initialTourSetup || hasTypedStop}
         isSubmittedRef={isSubmittedRef}
       />
     </Screen>

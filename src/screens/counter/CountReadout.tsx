@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { CountFigure } from '../../components/CountFigure';
 import { MissingPills } from '../../components/MissingPills';
@@ -11,7 +11,7 @@ import { MAX_BANNER_FONT_SCALE } from '../../theme/typography';
 import { useCounterDensity } from './useCounterDensity';
 
 interface CountReadoutProps {
-  /** Makes the readout the button with which a screen reader or a keyboard counts. */
+  /** Makes the readout the button with which a screen reader counts. */
   onTap?: () => void;
 }
 
@@ -25,11 +25,13 @@ export function CountReadout({ onTap }: CountReadoutProps) {
   }
   const isUnverified = getStopStatus(stop) === 'unverified';
   return (
-    <Pressable
+    <View
+      accessible
       role={onTap && 'button'}
       accessibilityHint={onTap && t('counter.countGuest')}
-      android_disableSound
-      onPress={onTap}
+      accessibilityActions={onTap && [{ name: 'activate', label: t('counter.countGuest') }]}
+      onAccessibilityAction={onTap}
+      onAccessibilityTap={onTap}
       style={styles.readout}>
       <CountFigure stop={stop} />
       <View style={[styles.caption, isCompact && styles.compactCaption]}>
@@ -42,7 +44,7 @@ export function CountReadout({ onTap }: CountReadoutProps) {
         </AppText>
       </View>
       <MissingPills stop={stop} isCompact={isCompact} />
-    </Pressable>
+    </View>
   );
 }
 

@@ -23,7 +23,7 @@ export function CounterBody({ stop, nfc, actions, onLock }: CounterBodyProps) {
   const countTap = () => dispatch(recordCount({ source: 'tap' }));
   const direction = t(stop.direction === 'up' ? 'counter.countingUp' : 'counter.countingDown');
   return (
-    <TapArea isComplete={stop.isComplete} onTap={countTap}>
+    <TapArea isComplete={stop.isComplete} isCovered={actions.sheet.isOpen} onTap={countTap}>
       <ScreenHeader
         isCompact
         title={formatStopName(stop)}

@@ -20,7 +20,11 @@ export function CounterControls(props: CounterProps) {
 
   return (
     // Takes the taps between the buttons and on disabled ones, which must not count a guest.
-    <Pressable accessible={false} tabIndex={-1} android_disableSound>
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      android_disableSound
+      onTouchStart={event => event.stopPropagation()}>
       <DoubleTapGuard style={styles.controls}>
         {isIdentified && density === 'regular' && (
           <>

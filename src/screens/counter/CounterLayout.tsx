@@ -37,8 +37,10 @@ export function CounterLayout({
   return (
     <View style={[styles.content, styles.cappedWidth]}>
       <BannerSlot />
-      <View style={hasTallControls ? styles.largeReadout : styles.readout}>{readout}</View>
-      <View style={styles.dots}>{dots}</View>
+      <View style={styles.fill}>
+        <View style={styles.fill}>{readout}</View>
+        <View style={[styles.dots, hasTallControls && styles.shortDots]}>{dots}</View>
+      </View>
       {controls}
     </View>
   );
@@ -50,7 +52,7 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: spacing.lg },
   fill: { flex: 1 },
   controlColumn: { flex: 1.15 },
-  readout: { flex: 1.4 },
-  largeReadout: { flex: 2.6 },
-  dots: { flex: 1, minHeight: size.touchTarget + spacing.lg },
+  // Yoga adds a flex share to minHeight instead of clamping it, so the share is a percentage.
+  dots: { height: '42%', minHeight: size.touchTarget + spacing.lg },
+  shortDots: { height: '28%' },
 });

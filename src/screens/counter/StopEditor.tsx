@@ -32,14 +32,14 @@ export function StopEditor({ ref, stop, onDone, onDiscard }: StopEditorProps) {
     handleSubmit,
   } = useStopForm(stop);
 
-  function submitForm() {
+  function applyForm(onApplied: () => void) {
     void handleSubmit(({ groupSize, ...setup }) => {
       // An NFC read can raise the size while the form is open, and an untouched field keeps that.
       dispatch(editOpenStop(dirtyFields.groupSize ? { ...setup, groupSize } : setup));
-      onDone();
+      onApplied();
     })();
   }
-  useImperativeHandle(ref, () => ({ submitForm }));
+  useImperativeHandle(ref, () => ({ submitForm: () => applyForm(onDone) }));
 
   return (
     <SheetContent title={t('counter.edit')}>
@@ -49,8 +49,13 @@ export function StopEditor({ ref, stop, onDone, onDiscard }: StopEditorProps) {
         isModeLocked={count !== null && isModeLocked(count)}
         onNameChange={name => dispatch(editOpenStop({ name }))}
       />
-      <Button tone="dangerTint" icon="Trash" label={t('counter.discard')} onPress={onDiscard} />
-      <Button label={t('common.done')} onPress={submitForm} />
+      <Button
+        tone="dangerTint"
+        icon="Trash"
+        label={t('counter.discard')}
+        onPress={() => applyForm(onDiscard)}
+      />
+      <Button label={t('common.done')} onPress={() => applyForm(onDone)} />
     </SheetContent>
   );
 }

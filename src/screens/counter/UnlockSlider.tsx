@@ -52,7 +52,7 @@ export function UnlockSlider({ onUnlock }: UnlockSliderProps) {
       accessible
       role="button"
       aria-label={t('counter.unlock')}
-      accessibilityActions={[{ name: 'activate' }]}
+      accessibilityActions={[{ name: 'activate', label: t('counter.unlock') }]}
       onAccessibilityAction={onUnlock}
       onAccessibilityTap={onUnlock}
       onLayout={onLayout}

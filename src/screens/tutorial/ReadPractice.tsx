@@ -20,7 +20,6 @@ export function ReadPractice() {
   return (
     <PracticePanel prompt={t(`tutorial.read.${PROMPTS[count.events.length] ?? 'done'}`)}>
       <ScalePressable
-        aria-label={t('tutorial.read.ticket')}
         onPress={() => recordInput({ source: 'qr', guestKey: PRACTICE_KEY })}
         style={[styles.ticket, { backgroundColor: colors.surface }]}>
         <Icon name="QrCode" size={72} />

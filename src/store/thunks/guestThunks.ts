@@ -11,10 +11,11 @@ import { decodeGuestListFile } from '../../domain/guestList/decodeText';
 import { GuestListError } from '../../domain/guestList/GuestListError';
 import { addGuestList } from '../../domain/guestList/mergeGuests';
 import type { GuestListEntry } from '../../domain/guestList/types';
+import { hasKey } from '../../domain/guests';
 import { MAX_GUEST_LIST_BYTES } from '../../domain/limits';
 import type { PickedFile } from '../../services/FilePicker';
 import { discardPaths } from '../../services/temporaryFiles';
-import { selectOpenCount } from '../selectors';
+import { selectOpenCount, selectUnknownKey } from '../selectors';
 import { pendingGuestListAdded } from '../slices/counterSlice';
 import type { AppThunk } from '../types';
 import { changeOpenStop } from './commitChange';
@@ -41,7 +42,13 @@ export function addGuests(entries: GuestListEntry[]): AppThunk {
     if (selectOpenCount(getState()) === null) {
       dispatch(pendingGuestListAdded(entries));
     } else {
-      dispatch(changeOpenStop((count, context) => addGuestList(count, entries, context)));
+      // The guide may add a guest by name in order to assign the unknown key to them.
+      const unknownKey = selectUnknownKey(getState());
+      const keepsNotice =
+        unknownKey !== null && !entries.some(entry => hasKey(entry, unknownKey.key));
+      dispatch(
+        changeOpenStop((count, context) => addGuestList(count, entries, context), { keepsNotice }),
+      );
     }
   };
 }
