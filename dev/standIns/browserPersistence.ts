@@ -11,8 +11,6 @@ interface Snapshot {
   documents: [path: string, bytes: Uint8Array][];
 }
 
-export type BrowserPersistence = ReturnType<typeof createBrowserPersistence>;
-
 export function loadSnapshot(): Promise<Snapshot | undefined> {
   return get<Snapshot>(SNAPSHOT_KEY);
 }

@@ -5,7 +5,7 @@ import { createGuest, findGuest, findGuestByKey, getNextGuestNumber, isExcused }
 import { buildCountChange, shiftGroupSize, type CountEdit, type OpenCount } from './openCount';
 import type { ChangeContext, CountEvent, Guest, GuestKey, KeyKind, TourChange } from './types';
 
-export interface KeyAssignment {
+interface KeyAssignment {
   guestId: string;
   /** Keys of that guest that stop being valid, such as a lost wristband's. */
   droppedKeys: string[];

@@ -1,6 +1,6 @@
 import type { GuestKey, KeyKind } from './types';
 
-export const MAX_KEY_LENGTH = 8192;
+const MAX_KEY_LENGTH = 8192;
 
 export type KeyRejection = 'empty' | 'tooLong' | 'randomUid';
 

@@ -40,7 +40,7 @@ export function getDisplayedFigure(stop: Stop): number {
 }
 
 /** A guest who was read may have been tapped in as well. */
-export function hasMixedCounts(stop: Stop): boolean {
+function hasMixedCounts(stop: Stop): boolean {
   return stop.anonymousCount > 0 && stop.anonymousCount < stop.counted;
 }
 

@@ -16,7 +16,7 @@ export const COUNT_SOURCES = ['volume', 'tap', 'nfc', 'qr', 'manual', 'lateJoine
 export const COUNT_RESULTS = ['new', 'duplicate', 'unknown', 'addedUnknown'] as const;
 
 export type Rating = (typeof RATINGS)[number];
-export type CountDirection = (typeof COUNT_DIRECTIONS)[number];
+type CountDirection = (typeof COUNT_DIRECTIONS)[number];
 export type CountMode = (typeof COUNT_MODES)[number];
 export type KeyKind = (typeof KEY_KINDS)[number];
 
@@ -53,7 +53,7 @@ export interface StopSetup {
 }
 
 /** A stop's derived figures. They are stored with each event, so that lists never load events. */
-export interface StopTally {
+interface StopTally {
   counted: number;
   /** The part of `counted` that identifies no guest: taps and volume presses. */
   anonymousCount: number;

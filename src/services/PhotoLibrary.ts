@@ -1,4 +1,4 @@
-export type PhotoSelection =
+type PhotoSelection =
   /** `paths` are temporary copies, which the caller deletes. */
   { status: 'selected'; paths: string[] } | { status: 'cancelled' } | { status: 'denied' };
 

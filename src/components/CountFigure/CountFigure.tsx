@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { createContext, memo, useContext, useDeferredValue, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -10,6 +10,7 @@ import { timing } from '../../animations/timing';
 import { getDisplayedFigure, getStopStatus } from '../../domain/stopFigures';
 import type { Stop } from '../../domain/types';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
+import type { ColorName } from '../../theme/colors';
 import { AppText } from '../AppText';
 
 const MIN_FONT_SIZE = 40;
@@ -20,15 +21,43 @@ const DIGIT_WIDTH = 0.64;
 const DIGIT_HEIGHT = 0.8;
 const LINE_HEIGHT = 1.2;
 
+/** Carries the digits past the memoized frame, so that a count renders one text node. */
+const DigitsContext = createContext('');
+
 export interface CountFigureProps {
   stop: Stop;
 }
 
 /** The large number, scaled to the space that its parent leaves. */
 export function CountFigure({ stop }: CountFigureProps) {
+  const digits = String(getDisplayedFigure(stop));
+  // The pop starts after the frame that shows the new digits.
+  const deferredCount = useDeferredValue(stop.counted);
+  return (
+    <DigitsContext value={digits}>
+      <FigureFrame
+        digitCount={digits.length}
+        color={getFigureColor(stop)}
+        counted={deferredCount}
+      />
+    </DigitsContext>
+  );
+}
+
+function Digits() {
+  return useContext(DigitsContext);
+}
+
+interface FigureFrameProps {
+  digitCount: number;
+  color: ColorName;
+  /** Each change plays the pop. */
+  counted: number;
+}
+
+const FigureFrame = memo(function FigureFrame({ digitCount, color, counted }: FigureFrameProps) {
   const { width, height, onLayout } = useLayoutSize();
-  const figure = String(getDisplayedFigure(stop));
-  const fittedSize = Math.min(height / DIGIT_HEIGHT, width / (figure.length * DIGIT_WIDTH));
+  const fittedSize = Math.min(height / DIGIT_HEIGHT, width / (digitCount * DIGIT_WIDTH));
   const fontSize = Math.max(Math.floor(fittedSize), MIN_FONT_SIZE);
   const lineHeight = fontSize * LINE_HEIGHT;
 
@@ -36,7 +65,7 @@ export function CountFigure({ stop }: CountFigureProps) {
   const popStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   useEffect(() => {
     scale.set(withSequence(withTiming(POP_SCALE, { duration: 0 }), withTiming(1, timing.short)));
-  }, [scale, stop.counted]);
+  }, [scale, counted]);
 
   return (
     <View onLayout={onLayout} style={styles.container}>
@@ -46,16 +75,16 @@ export function CountFigure({ stop }: CountFigureProps) {
         <AppText
           testID="counter-value"
           variant="figure"
-          color={getFigureColor(stop)}
+          color={color}
           allowFontScaling={false}
           isCentered
           style={{ fontSize, lineHeight }}>
-          {figure}
+          <Digits />
         </AppText>
       </Animated.View>
     </View>
   );
-}
+});
 
 export function getFigureColor(stop: Stop): 'warningFigure' | 'text' {
   const status = getStopStatus(stop);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { PROGRESS_BAR_HEIGHT, ProgressBar } from '../ProgressBar';
@@ -11,7 +12,11 @@ export interface GuestDotsProps {
 }
 
 /** One dot per guest, hollow until counted. It becomes a bar where the dots do not fit. */
-export function GuestDots({ counted, groupSize, maxHeight }: GuestDotsProps) {
+export const GuestDots = memo(function GuestDots({
+  counted,
+  groupSize,
+  maxHeight,
+}: GuestDotsProps) {
   const { width, onLayout } = useLayoutSize();
   const dotCount = Math.max(counted, groupSize);
   const grid = fitDotGrid(dotCount, width, maxHeight);
@@ -42,7 +47,7 @@ export function GuestDots({ counted, groupSize, maxHeight }: GuestDotsProps) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { alignSelf: 'stretch', alignItems: 'center' },

@@ -5,7 +5,8 @@ import { DoubleTapGuard } from '../DoubleTapGuard';
 import { RowGroupItem } from '../RowGroup';
 import { Section } from '../Section';
 
-/** In window heights. A small window keeps a keystroke in a long list as cheap as in a short one. */
+const INITIAL_ROW_COUNT = 9;
+/** In window heights. */
 const RENDER_WINDOW_SIZE = 5;
 
 export interface RowSection<Item> {
@@ -41,6 +42,7 @@ export function RowList<Item>({ sections, getKey, renderRow, header }: RowListPr
             {renderRow(item, index)}
           </RowGroupItem>
         )}
+        initialNumToRender={INITIAL_ROW_COUNT}
         windowSize={RENDER_WINDOW_SIZE}
         stickySectionHeadersEnabled={false}
         keyboardShouldPersistTaps="handled"

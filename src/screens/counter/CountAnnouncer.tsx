@@ -1,10 +1,9 @@
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect, useMemo } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useNoticeDescription } from '../../components/ResultBanner';
 import { useLocalization } from '../../i18n/useLocalization';
 import { joinDetails } from '../../lib/joinDetails';
-import { useAppSelector } from '../../store/hooks';
-import { selectCurrentStop } from '../../store/selectors';
+import { useDeferredStop } from './useDeferredStop';
 
 interface CountAnnouncerProps {
   onNfcMessage: (message: string) => void;
@@ -13,9 +12,12 @@ interface CountAnnouncerProps {
 /** Reports each count and read result to the screen reader and to the iOS NFC sheet. */
 export function CountAnnouncer({ onNfcMessage }: CountAnnouncerProps) {
   const { t, formatSpokenCount } = useLocalization();
-  const stop = useAppSelector(selectCurrentStop);
-  const description = useNoticeDescription();
-  const spokenCount = stop === null ? '' : formatSpokenCount(stop);
+  const stop = useDeferredStop();
+  const description = useDeferredValue(useNoticeDescription());
+  const spokenCount = useMemo(
+    () => (stop === null ? '' : formatSpokenCount(stop)),
+    [stop, formatSpokenCount],
+  );
 
   // A repeated result has the same text but a new description, so it is announced again.
   useEffect(() => {

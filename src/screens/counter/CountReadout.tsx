@@ -1,14 +1,17 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { CountFigure } from '../../components/CountFigure';
 import { MissingPills } from '../../components/MissingPills';
 import { getStopStatus } from '../../domain/stopFigures';
+import type { Stop } from '../../domain/types';
 import { useLocalization } from '../../i18n/useLocalization';
 import { useAppSelector } from '../../store/hooks';
 import { selectCurrentStop } from '../../store/selectors';
 import { spacing } from '../../theme/tokens';
 import { MAX_BANNER_FONT_SCALE } from '../../theme/typography';
 import { useCounterDensity } from './useCounterDensity';
+import { useDeferredStop } from './useDeferredStop';
 
 interface CountReadoutProps {
   /** Makes the readout the button with which a screen reader counts. */
@@ -17,13 +20,7 @@ interface CountReadoutProps {
 
 /** The large number, its caption and the missing figure. */
 export function CountReadout({ onTap }: CountReadoutProps) {
-  const { t, formatFigureCaption } = useLocalization();
-  const isCompact = useCounterDensity() !== 'regular';
-  const stop = useAppSelector(selectCurrentStop);
-  if (stop === null) {
-    return null;
-  }
-  const isUnverified = getStopStatus(stop) === 'unverified';
+  const { t } = useLocalization();
   return (
     <View
       accessible
@@ -33,7 +30,28 @@ export function CountReadout({ onTap }: CountReadoutProps) {
       onAccessibilityAction={onTap}
       onAccessibilityTap={onTap}
       style={styles.readout}>
-      <CountFigure stop={stop} />
+      <ReadoutContent />
+    </View>
+  );
+}
+
+function ReadoutContent() {
+  const stop = useAppSelector(selectCurrentStop);
+  const deferredStop = useDeferredStop();
+  return (
+    <>
+      {stop && <CountFigure stop={stop} />}
+      {deferredStop && <ReadoutDetails stop={deferredStop} />}
+    </>
+  );
+}
+
+const ReadoutDetails = memo(function ReadoutDetails({ stop }: { stop: Stop }) {
+  const { formatFigureCaption } = useLocalization();
+  const isCompact = useCounterDensity() !== 'regular';
+  const isUnverified = getStopStatus(stop) === 'unverified';
+  return (
+    <>
       <View style={[styles.caption, isCompact && styles.compactCaption]}>
         <AppText
           variant={isCompact || isUnverified ? 'row' : 'heading'}
@@ -44,9 +62,9 @@ export function CountReadout({ onTap }: CountReadoutProps) {
         </AppText>
       </View>
       <MissingPills stop={stop} isCompact={isCompact} />
-    </View>
+    </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   readout: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', paddingTop: spacing.sm },

@@ -9,6 +9,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectCurrentStop } from '../../store/selectors';
 import { spacing } from '../../theme/tokens';
 import { useCounterDensity } from './useCounterDensity';
+import { useDeferredStop } from './useDeferredStop';
 
 const MAX_DOTS_HEIGHT = 150;
 
@@ -20,12 +21,15 @@ interface DotsAreaProps {
 export function DotsArea({ isLocked = false }: DotsAreaProps) {
   const { t } = useLocalization();
   const density = useCounterDensity();
+  const { height, onLayout } = useLayoutSize();
   const isSimple = useAppSelector(state => selectCurrentStop(state)?.mode === 'simple');
   const hasWriteFailure = useAppSelector(state => state.storage.hasWriteFailure);
   const hasHint = isSimple && density === 'regular' && !isLocked && !hasWriteFailure;
   return (
     <View style={[styles.area, isLocked && styles.locked]}>
-      <StopDots />
+      <View onLayout={onLayout} style={styles.dots}>
+        <StopDots maxHeight={Math.min(height, MAX_DOTS_HEIGHT)} />
+      </View>
       {hasHint && (
         <AppText variant="caption" color="textSecondary" isCentered style={styles.hint}>
           {t('counter.hint')}
@@ -43,20 +47,12 @@ export function DotsArea({ isLocked = false }: DotsAreaProps) {
   );
 }
 
-function StopDots() {
-  const { height, onLayout } = useLayoutSize();
-  const stop = useAppSelector(selectCurrentStop);
-  return (
-    <View onLayout={onLayout} style={styles.dots}>
-      {stop !== null && stop.groupSize !== null && (
-        <GuestDots
-          counted={stop.counted}
-          groupSize={stop.groupSize}
-          maxHeight={Math.min(height, MAX_DOTS_HEIGHT)}
-        />
-      )}
-    </View>
-  );
+function StopDots({ maxHeight }: { maxHeight: number }) {
+  const stop = useDeferredStop();
+  if (stop === null || stop.groupSize === null) {
+    return null;
+  }
+  return <GuestDots counted={stop.counted} groupSize={stop.groupSize} maxHeight={maxHeight} />;
 }
 
 const styles = StyleSheet.create({

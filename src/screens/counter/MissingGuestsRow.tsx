@@ -3,9 +3,9 @@ import { RowGroup } from '../../components/RowGroup';
 import { listUnseenGuests } from '../../domain/guests';
 import type { OpenCount } from '../../domain/openCount';
 import { getMissingCount } from '../../domain/stopFigures';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import type { Localization } from '../../i18n/localization';
 import { useLocalization } from '../../i18n/useLocalization';
-import { useAppSelector } from '../../store/hooks';
 import { selectOpenCount } from '../../store/selectors';
 
 const MAX_NAME_COUNT = 2;
@@ -16,7 +16,7 @@ interface MissingGuestsRowProps {
 
 export function MissingGuestsRow({ onPress }: MissingGuestsRowProps) {
   const localization = useLocalization();
-  const count = useAppSelector(selectOpenCount);
+  const count = useFocusedSelector(selectOpenCount);
   return (
     <RowGroup>
       <LinkRow

@@ -21,7 +21,7 @@ const SECTION_STATUSES = ['missing', 'excused', 'present'] as const;
 export function AssignKeyScreen({ navigation, route }: RootScreenProps<'AssignKey'>) {
   const { t, formatKey, formatGuestName } = useLocalization();
   const dispatch = useAppDispatch();
-  const { matches, query, setQuery } = useGuestSearch();
+  const { matches, matchedQuery, query, setQuery } = useGuestSearch();
   const sheet = useSheet<Guest>();
   const chosenGuest = sheet.content;
 
@@ -56,12 +56,13 @@ export function AssignKeyScreen({ navigation, route }: RootScreenProps<'AssignKe
           onBack={() => navigation.goBack()}
         />
       }>
+      <GuestSearchField value={query} onChange={setQuery} />
       <RowList
+        key={matchedQuery}
         header={
-          <>
-            <GuestSearchField value={query} onChange={setQuery} />
-            {matches.length === 0 && <Callout severity="info" message={t('guests.noMatch')} />}
-          </>
+          matches.length === 0 ? (
+            <Callout severity="info" message={t('guests.noMatch')} />
+          ) : undefined
         }
         sections={SECTION_STATUSES.map(status => ({
           key: status,

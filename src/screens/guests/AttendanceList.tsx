@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { memo, useCallback, useEffect, useState } from 'react';
 import { Callout } from '../../components/Callout';
 import { RowList } from '../../components/RowList';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -9,20 +9,24 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectCurrentStop } from '../../store/selectors';
 import { recordCount } from '../../store/thunks/countThunks';
 import { AttendanceRow } from './AttendanceRow';
-import { GuestSearchField } from './GuestSearchField';
 import type { GuestSheetContent } from './GuestSheet';
-import type { useGuestSearch } from './useGuestSearch';
 
 /** A marked row stays this long, so that a double tap cannot mark the guest who moves up. */
 const MARKED_ROW_DELAY_MS = 700;
 
 interface AttendanceListProps {
-  search: ReturnType<typeof useGuestSearch>;
+  attendance: GuestAttendance[];
+  matches: GuestAttendance[];
+  matchedQuery: string;
   onOpenGuest: (content: GuestSheetContent) => void;
 }
 
-export function AttendanceList({ search, onOpenGuest }: AttendanceListProps) {
-  const { attendance, matches, query, setQuery } = search;
+export const AttendanceList = memo(function AttendanceList({
+  attendance,
+  matches,
+  matchedQuery,
+  onOpenGuest,
+}: AttendanceListProps) {
   const { t } = useLocalization();
   const dispatch = useAppDispatch();
   const stop = useAppSelector(selectCurrentStop);
@@ -50,13 +54,14 @@ export function AttendanceList({ search, onOpenGuest }: AttendanceListProps) {
   const unlistedCount =
     ((stop && getMissingCount(stop)) ?? 0) - filterAttendance(attendance, 'missing').length;
   const hasUnlistedWarning = tab === 'missing' && unlistedCount > 0;
-  const emptyMessage = query.trim() === '' ? t(`guests.emptyTab.${tab}`) : t('guests.noMatch');
+  const emptyMessage = matchedQuery === '' ? t(`guests.emptyTab.${tab}`) : t('guests.noMatch');
 
   return (
     <RowList
+      // Each result starts at the top, and with one screen of rows whatever its length.
+      key={matchedQuery}
       header={
         <>
-          <GuestSearchField value={query} onChange={setQuery} />
           <SegmentedControl
             role="tab"
             options={(['missing', 'present'] as const).map(value => ({
@@ -91,4 +96,4 @@ export function AttendanceList({ search, onOpenGuest }: AttendanceListProps) {
       )}
     />
   );
-}
+});

@@ -44,6 +44,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
+    marginHorizontal: spacing.gutter,
+    marginVertical: spacing.xs,
     paddingLeft: spacing.lg,
     borderWidth: 1.5,
     borderRadius: radius.pill,

@@ -10,14 +10,14 @@ import { useLocalization } from '../../i18n/useLocalization';
 import { joinDetails } from '../../lib/joinDetails';
 import type { RootScreenProps } from '../../navigation/types';
 import { AttendanceList } from './AttendanceList';
+import { GuestSearchField } from './GuestSearchField';
 import { GuestSheet, type GuestSheetContent } from './GuestSheet';
 import { useGuestSearch } from './useGuestSearch';
 
 export function GuestsScreen({ navigation }: RootScreenProps<'Guests'>) {
   const { t } = useLocalization();
-  const search = useGuestSearch();
+  const { attendance, matches, matchedQuery, query, setQuery } = useGuestSearch();
   const sheet = useSheet<GuestSheetContent>();
-  const { attendance } = search;
   const hasGuests = attendance.length > 0;
   const presentCount = filterAttendance(attendance, 'present').length;
   const excusedCount = filterAttendance(attendance, 'excused').length;
@@ -47,7 +47,15 @@ export function GuestsScreen({ navigation }: RootScreenProps<'Guests'>) {
       }
       footer={hasGuests ? <CountSummary /> : <Button {...addGuestsButton} />}>
       {hasGuests ? (
-        <AttendanceList search={search} onOpenGuest={sheet.open} />
+        <>
+          <GuestSearchField value={query} onChange={setQuery} />
+          <AttendanceList
+            attendance={attendance}
+            matches={matches}
+            matchedQuery={matchedQuery}
+            onOpenGuest={sheet.open}
+          />
+        </>
       ) : (
         <StatePanel
           icon="UsersRound"

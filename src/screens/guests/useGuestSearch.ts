@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { createGuestSearch, listAttendance } from '../../domain/attendance';
 import { useLocalization } from '../../i18n/useLocalization';
 import { useAppSelector } from '../../store/hooks';
@@ -14,6 +14,8 @@ export function useGuestSearch() {
     () => createGuestSearch(attendance, formatGuestName),
     [attendance, formatGuestName],
   );
-  const matches = useMemo(() => searchGuests(query), [searchGuests, query]);
-  return { attendance, matches, query, setQuery };
+  // The typed letter shows before the results do.
+  const matchedQuery = useDeferredValue(query.trim());
+  const matches = useMemo(() => searchGuests(matchedQuery), [searchGuests, matchedQuery]);
+  return { attendance, matches, matchedQuery, query, setQuery };
 }

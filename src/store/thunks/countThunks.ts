@@ -37,10 +37,12 @@ export function resetCount(): AppThunk {
 }
 
 function commitOutcome(count: OpenCount, { change, notice }: CountOutcome): AppThunk {
-  return dispatch => {
+  return (dispatch, getState) => {
     if (change !== null) {
       dispatch(commitChange(count.record, change));
     }
-    dispatch(noticeChanged(notice));
+    if (notice !== getState().counter.notice) {
+      dispatch(noticeChanged(notice));
+    }
   };
 }
