@@ -36,11 +36,13 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
-/** Text grows to 200%. Text that is large already grows less, as the system's own does. */
+/** Text grows to 200%. Large text and the labels of controls grow less, so that no word breaks. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   figure: 1.2,
-  title: 1.3,
+  title: 1.15,
   heading: 1.6,
+  button: 1.6,
+  label: 1.8,
 };
 
 export function getMaxFontScale(variant: TextVariant): number {

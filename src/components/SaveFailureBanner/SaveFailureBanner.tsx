@@ -5,14 +5,20 @@ import { MAX_BANNER_FONT_SCALE } from '../../theme/typography';
 import { Callout } from '../Callout';
 import { InlineAction } from '../InlineAction';
 
-export function SaveFailureBanner() {
+export interface SaveFailureBannerProps {
+  maxFontScale?: number;
+}
+
+export function SaveFailureBanner({
+  maxFontScale = MAX_BANNER_FONT_SCALE,
+}: SaveFailureBannerProps) {
   const { t } = useLocalization();
   const dispatch = useAppDispatch();
   return (
     <Callout
       severity="error"
       message={t('errors.saveFailed')}
-      maxFontScale={MAX_BANNER_FONT_SCALE}
+      maxFontScale={maxFontScale}
       action={
         <InlineAction
           label={t('common.retry')}

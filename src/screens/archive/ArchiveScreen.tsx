@@ -26,7 +26,7 @@ export function ArchiveScreen() {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const tabBarHeight = useBottomTabBarHeight();
-  const { isStacked } = useWindowLayout();
+  const { isStacked, isPhoneLandscape } = useWindowLayout();
   const summaries = useArchivedTours();
   const { status, tourCount, deletedTourIds } = useAppSelector(state => state.archive);
   const shareFlow = useShareFlow(prepareArchiveShare);
@@ -46,13 +46,16 @@ export function ArchiveScreen() {
   const isEmpty = tourCount === 0;
   const hasFailed = !isEmpty && status === 'failed' && summaries.length === 0;
   const hasList = !isEmpty && !hasFailed;
+  // In landscape, the tab bar and Share all are beside the list.
+  const isUnderTabBar = hasList && !isPhoneLandscape;
+  const listInset = isUnderTabBar ? tabBarHeight : 0;
   const shareButton = {
     icon: 'Share',
     tone: 'surface',
     label: t('archive.shareAll'),
     onPress: shareFlow.openChoice,
   } as const;
-  const footerButton = hasFailed
+  const nextStepButton = hasFailed
     ? { label: t('common.tryAgain'), onPress: () => void dispatch(loadNextArchivePage()) }
     : {
         label: t('archive.goToStart'),
@@ -61,10 +64,10 @@ export function ArchiveScreen() {
 
   return (
     <Screen
-      bottomInset={hasList ? 0 : tabBarHeight}
+      bottomInset={isUnderTabBar ? 0 : tabBarHeight}
       header={
         <ScreenHeader title={t('tabs.archive')} caption={t('tour.tourCount', { count: tourCount })}>
-          {hasList &&
+          {isUnderTabBar &&
             (isStacked ? (
               <IconButton {...shareButton} />
             ) : (
@@ -72,7 +75,7 @@ export function ArchiveScreen() {
             ))}
         </ScreenHeader>
       }
-      footer={!hasList && <Button {...footerButton} />}>
+      footer={!isUnderTabBar && <Button {...(hasList ? shareButton : nextStepButton)} />}>
       {isEmpty && (
         <StatePanel
           icon="Archive"
@@ -88,9 +91,9 @@ export function ArchiveScreen() {
         />
       )}
       {hasList && (
-        <ArchiveList summaries={summaries} bottomInset={tabBarHeight} onDelete={deleteTour} />
+        <ArchiveList summaries={summaries} bottomInset={listInset} onDelete={deleteTour} />
       )}
-      <View style={[styles.toasts, hasList && { marginBottom: tabBarHeight }]}>
+      <View style={[styles.toasts, { marginBottom: listInset }]}>
         {hasDeletionFailed && (
           <Toast
             message={t('archive.deleteFailed')}

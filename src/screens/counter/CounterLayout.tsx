@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { size, spacing } from '../../theme/tokens';
 import { BannerSlot } from './BannerSlot';
+import { useCounterDensity } from './useCounterDensity';
 
 interface CounterLayoutProps {
   readout: ReactNode;
@@ -20,6 +21,7 @@ export function CounterLayout({
   hasTallControls = false,
 }: CounterLayoutProps) {
   const { isPhoneLandscape } = useWindowLayout();
+  const density = useCounterDensity();
   if (isPhoneLandscape) {
     return (
       <View style={[styles.content, styles.columns]}>
@@ -39,7 +41,9 @@ export function CounterLayout({
       <BannerSlot />
       <View style={styles.fill}>
         <View style={styles.fill}>{readout}</View>
-        <View style={[styles.dots, hasTallControls && styles.shortDots]}>{dots}</View>
+        <View style={[styles.dots, (hasTallControls || density !== 'regular') && styles.shortDots]}>
+          {dots}
+        </View>
       </View>
       {controls}
     </View>

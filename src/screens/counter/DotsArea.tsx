@@ -38,7 +38,8 @@ export function DotsArea({ isLocked = false }: DotsAreaProps) {
       <View style={hasWriteFailure && styles.row}>
         {hasWriteFailure && (
           <View style={styles.fill}>
-            <SaveFailureBanner />
+            {/* With larger text, it would cover the missing figure. */}
+            <SaveFailureBanner maxFontScale={1} />
           </View>
         )}
         {!isLocked && <AssignKeyButton isIconOnly={hasWriteFailure} />}

@@ -24,7 +24,9 @@ export function ReadPractice() {
         style={[styles.ticket, { backgroundColor: colors.surface }]}>
         <Icon name="QrCode" size={72} />
         <View style={[styles.stub, { borderColor: colors.border }]}>
-          <AppText variant="heading">{t('tutorial.read.ticket')}</AppText>
+          <AppText variant="heading" allowFontScaling={false}>
+            {t('tutorial.read.ticket')}
+          </AppText>
           <AppText variant="caption" color="textSecondary">
             {PRACTICE_KEY}
           </AppText>
