@@ -3,6 +3,8 @@ const lightColors = {
   surface: '#ffffff',
   surfaceMuted: '#e3e9e6',
   border: '#e3e9e6',
+  /** Separates an input from a sheet, and the tab bar from the cards under it. */
+  controlBorder: '#d3dbd7',
   outline: '#7d8882',
   text: '#18211d',
   textSecondary: '#56615b',
@@ -37,6 +39,7 @@ const darkColors: Colors = {
   surface: '#1f2528',
   surfaceMuted: '#2b3337',
   border: '#2b3337',
+  controlBorder: '#414b50',
   outline: '#737d78',
   text: '#eef1f0',
   textSecondary: '#a8b0ad',

@@ -18,6 +18,7 @@ export const typography = {
     fontVariant: ['tabular-nums'],
   },
   title: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.7 },
+  smallTitle: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 30, letterSpacing: -0.6 },
   heading: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 25, letterSpacing: -0.4 },
   button: { fontFamily: fonts.semiBold, fontSize: 17, lineHeight: 21, letterSpacing: -0.1 },
   row: { fontFamily: fonts.semiBold, fontSize: 16, lineHeight: 21, letterSpacing: -0.1 },
@@ -40,6 +41,7 @@ export type TextVariant = keyof typeof typography;
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   figure: 1.2,
   title: 1.15,
+  smallTitle: 1.3,
   heading: 1.6,
   button: 1.6,
   label: 1.8,

@@ -6,11 +6,13 @@ import {
   getOverCount,
   getStopStatus,
 } from '../../domain/stopFigures';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { useLocalization } from '../../i18n/useLocalization';
 import { useAppSelector } from '../../store/hooks';
 import { selectCurrentStop } from '../../store/selectors';
 import { radius, spacing } from '../../theme/tokens';
 import { MAX_BANNER_FONT_SCALE } from '../../theme/typography';
+import { useIsNarrowWindow } from '../../theme/useIsNarrowWindow';
 import { ThemeContext, useTheme } from '../../theme/useTheme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -22,6 +24,8 @@ export function CountSummary() {
   const { t, formatFigureCaption } = useLocalization();
   const { colors, themeName } = useTheme();
   const navigation = useNavigation();
+  const { isPhoneLandscape } = useWindowLayout();
+  const isNarrow = useIsNarrowWindow() || isPhoneLandscape;
   const stop = useAppSelector(selectCurrentStop);
   if (stop === null) {
     return null;
@@ -31,13 +35,17 @@ export function CountSummary() {
   const isComplete = status === 'complete';
   return (
     <View
-      style={[styles.summary, { backgroundColor: isComplete ? colors.success : colors.surface }]}>
+      style={[
+        styles.summary,
+        isNarrow && styles.narrowSummary,
+        { backgroundColor: isComplete ? colors.success : colors.surface },
+      ]}>
       <ThemeContext value={isComplete ? 'success' : themeName}>
         <AppText
           variant="figure"
           color={getFigureColor(stop)}
           allowFontScaling={false}
-          style={styles.figure}>
+          style={isNarrow ? styles.narrowFigure : styles.figure}>
           {getDisplayedFigure(stop)}
         </AppText>
         <View style={styles.texts}>
@@ -50,7 +58,9 @@ export function CountSummary() {
             </AppText>
           )}
           {missingCount !== null && (
-            <AppText variant="heading" maxFontSizeMultiplier={MAX_BANNER_FONT_SCALE}>
+            <AppText
+              variant={isNarrow ? 'button' : 'heading'}
+              maxFontSizeMultiplier={MAX_BANNER_FONT_SCALE}>
               {t('counter.missing', { missingCount })}
             </AppText>
           )}
@@ -88,12 +98,14 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.md,
-    rowGap: spacing.xs,
+    rowGap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radius.panel,
   },
+  narrowSummary: { columnGap: spacing.sm },
   figure: { fontSize: 48, lineHeight: 60 },
+  narrowFigure: { fontSize: 38, lineHeight: 48 },
   // The texts take the free width, unless the button wraps onto a line of its own.
   texts: { flexGrow: 99, flexBasis: 80 },
   button: { flexGrow: 1 },

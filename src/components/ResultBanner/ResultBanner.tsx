@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: 68,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
+    paddingVertical: 6,
     borderRadius: radius.card,
   },
   small: { minHeight: 54 },

@@ -1,3 +1,4 @@
+import { useIsNarrowWindow } from '../../theme/useIsNarrowWindow';
 import { AppText } from '../AppText';
 
 export interface ScreenTitleProps {
@@ -6,11 +7,12 @@ export interface ScreenTitleProps {
 
 /** A large title that ends in an accent dot, unless it brings its own punctuation. */
 export function ScreenTitle({ title }: ScreenTitleProps) {
+  const variant = useIsNarrowWindow() ? 'smallTitle' : 'title';
   return (
-    <AppText role="heading" aria-label={title} variant="title">
+    <AppText role="heading" aria-label={title} variant={variant}>
       {title}
       {!/[.!?…]$/.test(title) && (
-        <AppText variant="title" color="primary">
+        <AppText variant={variant} color="primary">
           .
         </AppText>
       )}

@@ -55,7 +55,7 @@ export function SegmentedControl<Value extends string>({
       style={[
         styles.track,
         variant === 'floating' && styles.floating,
-        { backgroundColor: colors[colorNames.track], borderColor: colors.border },
+        { backgroundColor: colors[colorNames.track], borderColor: colors.controlBorder },
       ]}>
       <View
         role={role === 'tab' ? 'tablist' : 'radiogroup'}

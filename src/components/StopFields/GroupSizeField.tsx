@@ -27,7 +27,7 @@ export function GroupSizeField({ control, isOptional }: GroupSizeFieldProps) {
     fieldState,
   } = useController({ control, name: 'groupSize' });
   const error = fieldState.error?.message as GroupSizeError | undefined;
-  const focusColor = isFocused ? colors.primary : colors.border;
+  const focusColor = isFocused ? colors.primary : colors.controlBorder;
   return (
     <Section
       label={joinDetails(

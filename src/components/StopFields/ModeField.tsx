@@ -30,7 +30,7 @@ export function ModeField({ value, onChange, isLocked }: ModeFieldProps) {
         style={[styles.options, !isStacked && styles.row]}>
         {COUNT_MODES.map(mode => {
           const isChecked = mode === value;
-          const borderColor = isChecked ? colors.primary : colors.border;
+          const borderColor = isChecked ? colors.primary : colors.controlBorder;
           return (
             <ScalePressable
               key={mode}

@@ -30,7 +30,7 @@ export function TextField({ label, ...inputProps }: TextFieldProps) {
           !multiline && styles.singleLineBox,
           {
             backgroundColor: colors.surface,
-            borderColor: isFocused ? colors.primary : colors.border,
+            borderColor: isFocused ? colors.primary : colors.controlBorder,
           },
         ]}>
         <PlainTextInput

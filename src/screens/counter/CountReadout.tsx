@@ -50,11 +50,13 @@ const ReadoutDetails = memo(function ReadoutDetails({ stop }: { stop: Stop }) {
   const { formatFigureCaption } = useLocalization();
   const isCompact = useCounterDensity() !== 'regular';
   const isUnverified = getStopStatus(stop) === 'unverified';
+  const captionVariant = isCompact ? 'row' : 'heading';
+  const warningVariant = isCompact ? 'label' : 'row';
   return (
     <>
       <View style={[styles.caption, isCompact && styles.compactCaption]}>
         <AppText
-          variant={isCompact || isUnverified ? 'row' : 'heading'}
+          variant={isUnverified ? warningVariant : captionVariant}
           color={isUnverified ? 'onWarningContainer' : 'textSecondary'}
           maxFontSizeMultiplier={MAX_BANNER_FONT_SCALE}
           isCentered>

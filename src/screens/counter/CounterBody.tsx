@@ -24,22 +24,24 @@ export function CounterBody({ stop, nfc, actions, onLock }: CounterBodyProps) {
   const direction = t(stop.direction === 'up' ? 'counter.countingUp' : 'counter.countingDown');
   return (
     <TapArea isComplete={stop.isComplete} isCovered={actions.sheet.isOpen} onTap={countTap}>
-      <ScreenHeader
-        isCompact
-        title={formatStopName(stop)}
-        caption={joinDetails(
-          stop.name.trim() !== '' && t('stop.number', { number: stop.index + 1 }),
-          direction,
-        )}
-        onBack={() => navigation.goBack()}>
-        <IconButton
-          icon="Pencil"
-          label={t('counter.edit')}
-          onPress={() => actions.sheet.open('edit')}
-        />
-        <IconButton icon="LockOpen" label={t('counter.lock')} onPress={onLock} />
-      </ScreenHeader>
       <CounterLayout
+        header={
+          <ScreenHeader
+            isCompact
+            title={formatStopName(stop)}
+            caption={joinDetails(
+              stop.name.trim() !== '' && t('stop.number', { number: stop.index + 1 }),
+              direction,
+            )}
+            onBack={() => navigation.goBack()}>
+            <IconButton
+              icon="Pencil"
+              label={t('counter.edit')}
+              onPress={() => actions.sheet.open('edit')}
+            />
+            <IconButton icon="LockOpen" label={t('counter.lock')} onPress={onLock} />
+          </ScreenHeader>
+        }
         readout={<CountReadout onTap={countTap} />}
         dots={<DotsArea />}
         controls={<CounterControls stop={stop} nfc={nfc} actions={actions} />}

@@ -74,7 +74,17 @@ export function CounterControls(props: CounterProps) {
 }
 
 function RowButton({ tone = 'surface', variant = 'tile', ...buttonProps }: ButtonProps) {
-  return <Button {...buttonProps} tone={tone} variant={variant} style={styles.rowButton} />;
+  const density = useCounterDensity();
+  // At the other densities, a long label needs more than an equal share of the row.
+  const hasEqualWidth = variant === 'tile' && density === 'regular';
+  return (
+    <Button
+      {...buttonProps}
+      tone={tone}
+      variant={variant}
+      style={hasEqualWidth ? styles.equalWidthButton : styles.rowButton}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
@@ -83,5 +93,6 @@ const styles = StyleSheet.create({
   tallRow: { minHeight: 66 },
   centered: { alignItems: 'center' },
   rowButton: { flexGrow: 1, flexShrink: 1, minWidth: '26%' },
+  equalWidthButton: { flex: 1 },
   nfcNote: { width: '45%', alignSelf: 'center' },
 });

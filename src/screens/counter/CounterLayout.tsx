@@ -6,6 +6,7 @@ import { BannerSlot } from './BannerSlot';
 import { useCounterDensity } from './useCounterDensity';
 
 interface CounterLayoutProps {
+  header: ReactNode;
   readout: ReactNode;
   dots: ReactNode;
   controls: ReactNode;
@@ -15,6 +16,7 @@ interface CounterLayoutProps {
 
 /** No area's size depends on a banner, so the figure and the buttons never move for one. */
 export function CounterLayout({
+  header,
   readout,
   dots,
   controls,
@@ -24,28 +26,35 @@ export function CounterLayout({
   const density = useCounterDensity();
   if (isPhoneLandscape) {
     return (
-      <View style={[styles.content, styles.columns]}>
-        <View style={styles.fill}>
-          <BannerSlot />
-          <View style={styles.fill}>{readout}</View>
-        </View>
-        <View style={styles.controlColumn}>
-          <View style={styles.fill}>{dots}</View>
-          {controls}
+      <View style={styles.fill}>
+        {header}
+        <View style={[styles.content, styles.columns]}>
+          <View style={styles.fill}>
+            <BannerSlot />
+            <View style={styles.fill}>{readout}</View>
+          </View>
+          <View style={styles.controlColumn}>
+            <View style={styles.fill}>{dots}</View>
+            {controls}
+          </View>
         </View>
       </View>
     );
   }
   return (
-    <View style={[styles.content, styles.cappedWidth]}>
-      <BannerSlot />
-      <View style={styles.fill}>
-        <View style={styles.fill}>{readout}</View>
-        <View style={[styles.dots, (hasTallControls || density !== 'regular') && styles.shortDots]}>
-          {dots}
+    <View style={[styles.fill, styles.cappedWidth]}>
+      {header}
+      <View style={styles.content}>
+        <BannerSlot />
+        <View style={styles.fill}>
+          <View style={styles.fill}>{readout}</View>
+          <View
+            style={[styles.dots, (hasTallControls || density !== 'regular') && styles.shortDots]}>
+            {dots}
+          </View>
         </View>
+        {controls}
       </View>
-      {controls}
     </View>
   );
 }

@@ -4,9 +4,10 @@ import { AssignKeyButton } from '../../components/AssignKeyButton';
 import { GuestDots } from '../../components/GuestDots';
 import { SaveFailureBanner } from '../../components/SaveFailureBanner';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { useLocalization } from '../../i18n/useLocalization';
 import { useAppSelector } from '../../store/hooks';
-import { selectCurrentStop } from '../../store/selectors';
+import { selectCurrentStop, selectUnknownKey } from '../../store/selectors';
 import { spacing } from '../../theme/tokens';
 import { useCounterDensity } from './useCounterDensity';
 import { useDeferredStop } from './useDeferredStop';
@@ -21,13 +22,22 @@ interface DotsAreaProps {
 export function DotsArea({ isLocked = false }: DotsAreaProps) {
   const { t } = useLocalization();
   const density = useCounterDensity();
+  const { isPhoneLandscape } = useWindowLayout();
   const { height, onLayout } = useLayoutSize();
   const isSimple = useAppSelector(state => selectCurrentStop(state)?.mode === 'simple');
   const hasWriteFailure = useAppSelector(state => state.storage.hasWriteFailure);
+  const hasUnknownKey = useAppSelector(state => selectUnknownKey(state) !== null);
+  const hasAssignButton = hasUnknownKey && !isLocked;
   const hasHint = isSimple && density === 'regular' && !isLocked && !hasWriteFailure;
   return (
     <View style={[styles.area, isLocked && styles.locked]}>
-      <View onLayout={onLayout} style={styles.dots}>
+      <View
+        onLayout={onLayout}
+        style={[
+          styles.dots,
+          isPhoneLandscape && styles.centeredDots,
+          (hasWriteFailure || hasAssignButton) && styles.dotsAboveAction,
+        ]}>
         <StopDots maxHeight={Math.min(height, MAX_DOTS_HEIGHT)} />
       </View>
       {hasHint && (
@@ -42,7 +52,7 @@ export function DotsArea({ isLocked = false }: DotsAreaProps) {
             <SaveFailureBanner maxFontScale={1} />
           </View>
         )}
-        {!isLocked && <AssignKeyButton isIconOnly={hasWriteFailure} />}
+        {hasAssignButton && <AssignKeyButton isIconOnly={hasWriteFailure} />}
       </View>
     </View>
   );
@@ -60,6 +70,8 @@ const styles = StyleSheet.create({
   area: { flex: 1, justifyContent: 'flex-end', paddingVertical: spacing.sm },
   locked: { pointerEvents: 'none' },
   dots: { flex: 1, marginTop: spacing.sm, paddingHorizontal: spacing.lg },
+  centeredDots: { justifyContent: 'center' },
+  dotsAboveAction: { marginBottom: spacing.sm },
   hint: { paddingBottom: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flex: 1 },

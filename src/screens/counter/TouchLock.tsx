@@ -32,16 +32,18 @@ export function TouchLock({ onUnlock }: TouchLockProps) {
   return (
     <ThemeContext value="black">
       <SafeAreaView testID="counter-tap-area" style={styles.screen}>
-        <View style={styles.status}>
-          <Icon name="Lock" color="textSecondary" size={16} />
-          <AppText
-            variant="caption"
-            color="textSecondary"
-            maxFontSizeMultiplier={MAX_BANNER_FONT_SCALE}>
-            {t('counter.locked')}
-          </AppText>
-        </View>
         <CounterLayout
+          header={
+            <View style={styles.status}>
+              <Icon name="Lock" color="textSecondary" size={16} />
+              <AppText
+                variant="caption"
+                color="textSecondary"
+                maxFontSizeMultiplier={MAX_BANNER_FONT_SCALE}>
+                {t('counter.locked')}
+              </AppText>
+            </View>
+          }
           readout={<CountReadout />}
           dots={<DotsArea isLocked />}
           controls={<UnlockSlider onUnlock={onUnlock} />}

@@ -7,10 +7,12 @@ import { useLocalization } from '../../i18n/useLocalization';
 import { useAppDispatch } from '../../store/hooks';
 import { setGuestExcused } from '../../store/thunks/guestThunks';
 import { size } from '../../theme/tokens';
+import { useIsNarrowWindow } from '../../theme/useIsNarrowWindow';
 import { GuestRow } from './GuestRow';
 import type { GuestSheetContent } from './GuestSheet';
 
 const ACTION_WIDTH = 88;
+const NARROW_ACTION_WIDTH = 64;
 
 interface AttendanceRowProps {
   entry: GuestAttendance;
@@ -25,18 +27,20 @@ export const AttendanceRow = memo(function AttendanceRow({
 }: AttendanceRowProps) {
   const { t, formatGuestName } = useLocalization();
   const dispatch = useAppDispatch();
+  const isNarrow = useIsNarrowWindow();
+  const actionStyle = [styles.action, isNarrow && styles.narrowAction];
   const guestId = entry.guest.id;
   const buttonProps = {
     variant: 'small',
     accessibilityHint: formatGuestName(entry.guest),
-    style: styles.action,
+    style: actionStyle,
   } as const;
   const actions = {
     missing: (
       <Button
         {...buttonProps}
         tone="primaryTint"
-        icon="Check"
+        icon={isNarrow ? undefined : 'Check'}
         label={t('guests.here')}
         onPress={() => onMarkPresent(guestId)}
       />
@@ -50,7 +54,7 @@ export const AttendanceRow = memo(function AttendanceRow({
       />
     ),
     present: (
-      <View style={[styles.action, styles.presentMark]}>
+      <View style={[actionStyle, styles.presentMark]}>
         <Icon name="CircleCheck" color="primary" size={26} />
       </View>
     ),
@@ -71,5 +75,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  narrowAction: { minWidth: NARROW_ACTION_WIDTH },
   presentMark: { alignItems: 'flex-end' },
 });

@@ -6,7 +6,7 @@ import { useLocalization } from '../../i18n/useLocalization';
 import { spacing } from '../../theme/tokens';
 
 /** Reserves the space of a banner with its button, so that the frame stays where the guide aims. */
-const RESERVED_HEIGHT = 126;
+const RESERVED_HEIGHT = 130;
 
 export function ScanResult() {
   const { t } = useLocalization();

@@ -6,6 +6,7 @@ import type { Stop } from '../../domain/types';
 import { useLocalization } from '../../i18n/useLocalization';
 import { useAppDispatch } from '../../store/hooks';
 import { countAgain } from '../../store/thunks/stopThunks';
+import { useIsNarrowWindow } from '../../theme/useIsNarrowWindow';
 
 interface StartActionsProps {
   currentStop: Stop | undefined;
@@ -15,8 +16,11 @@ export function StartActions({ currentStop }: StartActionsProps) {
   const { t } = useLocalization();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const isNarrow = useIsNarrowWindow();
   const hasOpenStop = currentStop?.savedAt === null;
   const canCountAgain = currentStop !== undefined && !hasOpenStop;
+  // In a narrow window, two buttons fit side by side only without their icons.
+  const hasIcons = !(isNarrow && canCountAgain);
 
   function handleCountAgain() {
     dispatch(countAgain());
@@ -34,14 +38,18 @@ export function StartActions({ currentStop }: StartActionsProps) {
           />
         ) : (
           <Button
-            icon="Plus"
+            icon={hasIcons ? 'Plus' : undefined}
             tone={canCountAgain ? 'surface' : 'primary'}
             label={t('start.newCount')}
             onPress={() => navigation.navigate('CountSetup')}
           />
         )}
         {canCountAgain && (
-          <Button icon="Repeat" label={t('start.countAgain')} onPress={handleCountAgain} />
+          <Button
+            icon={hasIcons ? 'Repeat' : undefined}
+            label={t('start.countAgain')}
+            onPress={handleCountAgain}
+          />
         )}
       </ButtonRow>
     </DoubleTapGuard>

@@ -46,7 +46,13 @@ export function PracticePanel({
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 1, gap: spacing.md, padding: spacing.lg, borderRadius: radius.panel },
+  panel: {
+    flexGrow: 1,
+    maxHeight: 640,
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radius.panel,
+  },
   practice: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
   prompt: {
     alignSelf: 'center',

@@ -39,5 +39,5 @@ export function TutorialCard({ topic, children }: TutorialCardProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: spacing.lg },
+  card: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
 });

@@ -3,8 +3,10 @@ import { CountFigure } from '../../components/CountFigure';
 import { GuestDots } from '../../components/GuestDots';
 import { getStopStatus } from '../../domain/stopFigures';
 import { useVolumeButtons } from '../../hooks/useVolumeButtons';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { useLocalization } from '../../i18n/useLocalization';
 import { radius, spacing } from '../../theme/tokens';
+import { useIsNarrowWindow } from '../../theme/useIsNarrowWindow';
 import { ThemeContext, useTheme } from '../../theme/useTheme';
 import { getCountPrompt } from './getCountPrompt';
 import { PracticePanel } from './PracticePanel';
@@ -16,6 +18,8 @@ const DOTS_HEIGHT = 26;
 export function VolumePractice() {
   const localization = useLocalization();
   const { colors, themeName } = useTheme();
+  const { isPhoneLandscape } = useWindowLayout();
+  const isCompact = useIsNarrowWindow() || isPhoneLandscape;
   const {
     count: { stop },
     recordInput,
@@ -28,6 +32,7 @@ export function VolumePractice() {
       <View
         style={[
           styles.phone,
+          isCompact && styles.compactPhone,
           {
             borderColor: colors.text,
             backgroundColor: isComplete ? colors.success : colors.surface,
@@ -65,6 +70,7 @@ const styles = StyleSheet.create({
     borderWidth: 5,
     borderRadius: radius.panel,
   },
+  compactPhone: { width: 112, borderRadius: radius.card },
   volumeButtons: { position: 'absolute', top: '18%', left: -15, height: '36%', gap: spacing.sm },
   volumeButton: { flex: 1, width: 10, borderRadius: radius.pill },
   figure: { height: 88 },
