@@ -2,6 +2,8 @@ import axe from 'axe-core';
 import { SCENES, SETTLE_DELAY_MS } from './scenes';
 import { expect, test } from './support/test';
 
+const TARGET_SELECTOR =
+  'button, input, textarea, [role=radio], [role=tab], [role=switch], [role=checkbox]';
 const MIN_TARGET_SIZE = 48;
 
 test.use({ viewport: { width: 390, height: 844 } });
@@ -16,19 +18,16 @@ async function listSeriousViolations(page) {
     .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}`));
 }
 
+/** Finds and measures in one task, since a virtualized row can unmount between two. */
 function listSmallTargets(page) {
-  return page
-    .locator(
-      ':is(button, input, textarea, [role=radio], [role=tab], [role=switch], [role=checkbox]):not(#simulator *)',
-    )
-    .filter({ visible: true })
-    .evaluateAll(
-      (targets, minSize) =>
-        targets
-          .filter(target => Math.min(target.offsetWidth, target.offsetHeight) < minSize)
-          .map(target => `small target: ${target.ariaLabel ?? target.textContent}`),
-      MIN_TARGET_SIZE,
-    );
+  return page.evaluate(
+    ([selector, minSize]) =>
+      [...document.querySelectorAll(selector)]
+        .filter(target => target.checkVisibility() && !target.closest('#simulator'))
+        .filter(target => Math.min(target.offsetWidth, target.offsetHeight) < minSize)
+        .map(target => `small target: ${target.ariaLabel ?? target.textContent}`),
+    [TARGET_SELECTOR, MIN_TARGET_SIZE],
+  );
 }
 
 for (const [sceneName, visitScene] of Object.entries(SCENES)) {

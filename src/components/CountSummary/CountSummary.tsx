@@ -12,7 +12,6 @@ import { useAppSelector } from '../../store/hooks';
 import { selectCurrentStop } from '../../store/selectors';
 import { radius, spacing } from '../../theme/tokens';
 import { MAX_BANNER_FONT_SCALE } from '../../theme/typography';
-import { useIsNarrowWindow } from '../../theme/useIsNarrowWindow';
 import { ThemeContext, useTheme } from '../../theme/useTheme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -24,8 +23,8 @@ export function CountSummary() {
   const { t, formatFigureCaption } = useLocalization();
   const { colors, themeName } = useTheme();
   const navigation = useNavigation();
-  const { isPhoneLandscape } = useWindowLayout();
-  const isNarrow = useIsNarrowWindow() || isPhoneLandscape;
+  const { isPhoneLandscape, isSmallPhone } = useWindowLayout();
+  const isNarrow = isSmallPhone || isPhoneLandscape;
   const stop = useAppSelector(selectCurrentStop);
   if (stop === null) {
     return null;

@@ -1,8 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import type { RefObject } from 'react';
 import { useLocalization } from '../../i18n/useLocalization';
-import { Button } from '../Button';
-import { Sheet, SheetContent, useSheet } from '../Sheet';
+import { Sheet, SheetConfirmation, useSheet } from '../Sheet';
 
 export interface LeaveConfirmationProps {
   hasInput: boolean;
@@ -36,18 +35,14 @@ export function LeaveConfirmation({
   return (
     <Sheet sheet={sheet} label={t('common.discardInputTitle')}>
       {leaveAction && (
-        <SheetContent
+        <SheetConfirmation
           title={t('common.discardInputTitle')}
           message={t('common.discardInputMessage')}
           cancelLabel={t('common.keepEditing')}
-          onCancel={sheet.close}>
-          <Button
-            tone="dangerTint"
-            icon="Trash"
-            label={t('common.discard')}
-            onPress={() => sheet.closeThen(() => navigation.dispatch(leaveAction))}
-          />
-        </SheetContent>
+          onCancel={sheet.close}
+          confirmLabel={t('common.discard')}
+          onConfirm={() => sheet.closeThen(() => navigation.dispatch(leaveAction))}
+        />
       )}
     </Sheet>
   );

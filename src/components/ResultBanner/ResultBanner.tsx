@@ -1,4 +1,5 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { TONES } from '../../theme/colors';
 import { radius, spacing } from '../../theme/tokens';
 import { MAX_BANNER_FONT_SCALE } from '../../theme/typography';
@@ -6,9 +7,6 @@ import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import type { NoticeDescription } from './describeNotice';
-
-/** In a narrower window, the large title would wrap. */
-const MIN_LARGE_WIDTH = 350;
 
 export interface ResultBannerProps {
   description: NoticeDescription;
@@ -20,8 +18,8 @@ export function ResultBanner({ description, isCompact = false }: ResultBannerPro
   const { colors } = useTheme();
   const { tone, icon, title, detail } = description;
   const { background, foreground } = TONES[tone];
-  const { width, fontScale } = useWindowDimensions();
-  const isSmall = isCompact || detail === undefined || width / fontScale < MIN_LARGE_WIDTH;
+  const { hasShortLines } = useWindowLayout();
+  const isSmall = isCompact || detail === undefined || hasShortLines;
   return (
     <View
       testID="read-result-banner"

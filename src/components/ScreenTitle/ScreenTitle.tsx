@@ -1,4 +1,4 @@
-import { useIsNarrowWindow } from '../../theme/useIsNarrowWindow';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { AppText } from '../AppText';
 
 export interface ScreenTitleProps {
@@ -7,7 +7,8 @@ export interface ScreenTitleProps {
 
 /** A large title that ends in an accent dot, unless it brings its own punctuation. */
 export function ScreenTitle({ title }: ScreenTitleProps) {
-  const variant = useIsNarrowWindow() ? 'smallTitle' : 'title';
+  const { isSmallPhone } = useWindowLayout();
+  const variant = isSmallPhone ? 'smallTitle' : 'title';
   return (
     <AppText role="heading" aria-label={title} variant={variant}>
       {title}

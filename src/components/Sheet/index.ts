@@ -1,4 +1,5 @@
 export { Sheet } from './Sheet';
+export { SheetConfirmation } from './SheetConfirmation';
 export { SheetContent } from './SheetContent';
 export { SheetProgress } from './SheetProgress';
 export { SheetResult, type OperationResult } from './SheetResult';

@@ -1,6 +1,7 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getTourStart } from '../../domain/tours';
 import type { TourSummary } from '../../domain/types';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { useLocalization } from '../../i18n/useLocalization';
 import { joinDetails } from '../../lib/joinDetails';
 import { radius, spacing } from '../../theme/tokens';
@@ -10,9 +11,6 @@ import { Card } from '../Card';
 import { CountBadge } from '../CountBadge';
 import { RatingIcon } from '../RatingIcon';
 
-/** Below this window width, at normal text size, the count and the rating go under the title. */
-const MIN_THREE_COLUMN_WIDTH = 350;
-
 export interface TourCardProps {
   summary: TourSummary;
 }
@@ -21,8 +19,7 @@ export interface TourCardProps {
 export function TourCard({ summary: { tour, stopCount, finalStop } }: TourCardProps) {
   const { colors } = useTheme();
   const { t, formatDate, formatDuration, formatTourTitle } = useLocalization();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_THREE_COLUMN_WIDTH;
+  const { hasShortLines } = useWindowLayout();
   const title = formatTourTitle(tour);
   const place = tour.place?.trim();
   return (
@@ -35,8 +32,8 @@ export function TourCard({ summary: { tour, stopCount, finalStop } }: TourCardPr
           {formatDate(getTourStart(tour), 'weekday')}
         </AppText>
       </View>
-      <View style={[styles.details, !isNarrow && styles.row]}>
-        <View style={!isNarrow && styles.fill}>
+      <View style={[styles.details, !hasShortLines && styles.row]}>
+        <View style={!hasShortLines && styles.fill}>
           <AppText variant="row" numberOfLines={3}>
             {title}
           </AppText>
@@ -52,7 +49,7 @@ export function TourCard({ summary: { tour, stopCount, finalStop } }: TourCardPr
             )}
           </AppText>
         </View>
-        <View style={[styles.results, isNarrow && styles.row]}>
+        <View style={[styles.results, hasShortLines && styles.row]}>
           {finalStop && <CountBadge stop={finalStop} />}
           {tour.rating !== null && (
             <View accessible role="img" aria-label={t(`detail.ratings.${tour.rating}`)}>

@@ -1,6 +1,5 @@
 import { useRef } from 'react';
-import { Button } from '../../components/Button';
-import { Sheet, SheetContent } from '../../components/Sheet';
+import { Sheet, SheetConfirmation } from '../../components/Sheet';
 import { useLocalization } from '../../i18n/useLocalization';
 import { useAppDispatch } from '../../store/hooks';
 import { resetCount } from '../../store/thunks/countThunks';
@@ -44,25 +43,23 @@ export function CounterSheet(props: CounterProps) {
         <SaveConfirmation onSave={actions.confirmSave} onCancel={sheet.close} />
       )}
       {sheet.content === 'confirmReset' && (
-        <SheetContent
+        <SheetConfirmation
           title={t('counter.resetTitle')}
           message={t('counter.resetMessage')}
-          onCancel={sheet.close}>
-          <Button tone="danger" icon="RotateCcw" label={t('counter.reset')} onPress={handleReset} />
-        </SheetContent>
+          onCancel={sheet.close}
+          icon="RotateCcw"
+          confirmLabel={t('counter.reset')}
+          onConfirm={handleReset}
+        />
       )}
       {sheet.content === 'confirmDiscard' && (
-        <SheetContent
+        <SheetConfirmation
           title={t('counter.discardTitle')}
           message={t('counter.discardMessage')}
-          onCancel={sheet.close}>
-          <Button
-            tone="danger"
-            icon="Trash"
-            label={t('common.discard')}
-            onPress={actions.confirmDiscard}
-          />
-        </SheetContent>
+          onCancel={sheet.close}
+          confirmLabel={t('common.discard')}
+          onConfirm={actions.confirmDiscard}
+        />
       )}
     </Sheet>
   );

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import type { GuestAttendance } from '../../domain/attendance';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { useLocalization } from '../../i18n/useLocalization';
 import { useAppDispatch } from '../../store/hooks';
 import { setGuestExcused } from '../../store/thunks/guestThunks';
 import { size } from '../../theme/tokens';
-import { useIsNarrowWindow } from '../../theme/useIsNarrowWindow';
 import { GuestRow } from './GuestRow';
 import type { GuestSheetContent } from './GuestSheet';
 
@@ -27,8 +27,8 @@ export const AttendanceRow = memo(function AttendanceRow({
 }: AttendanceRowProps) {
   const { t, formatGuestName } = useLocalization();
   const dispatch = useAppDispatch();
-  const isNarrow = useIsNarrowWindow();
-  const actionStyle = [styles.action, isNarrow && styles.narrowAction];
+  const { isSmallPhone } = useWindowLayout();
+  const actionStyle = [styles.action, isSmallPhone && styles.narrowAction];
   const guestId = entry.guest.id;
   const buttonProps = {
     variant: 'small',
@@ -40,7 +40,7 @@ export const AttendanceRow = memo(function AttendanceRow({
       <Button
         {...buttonProps}
         tone="primaryTint"
-        icon={isNarrow ? undefined : 'Check'}
+        icon={isSmallPhone ? undefined : 'Check'}
         label={t('guests.here')}
         onPress={() => onMarkPresent(guestId)}
       />

@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { PhotoImage } from '../../components/PhotoImage';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { Sheet, SheetContent, useSheet } from '../../components/Sheet';
+import { Sheet, SheetConfirmation, useSheet } from '../../components/Sheet';
 import { usePageSwipe } from '../../hooks/usePageSwipe';
 import { useLocalization } from '../../i18n/useLocalization';
 import type { RootScreenProps } from '../../navigation/types';
@@ -76,17 +75,13 @@ export function PhotoViewerScreen({ navigation, route }: RootScreenProps<'PhotoV
         }
       />
       <Sheet sheet={removalSheet} label={t('photos.removeTitle')}>
-        <SheetContent
+        <SheetConfirmation
           title={t('photos.removeTitle')}
           message={t('photos.removeMessage')}
-          onCancel={removalSheet.close}>
-          <Button
-            tone="danger"
-            icon="Trash"
-            label={t('photos.confirmRemove')}
-            onPress={() => removalSheet.closeThen(handleRemove)}
-          />
-        </SheetContent>
+          onCancel={removalSheet.close}
+          confirmLabel={t('photos.confirmRemove')}
+          onConfirm={() => removalSheet.closeThen(handleRemove)}
+        />
       </Sheet>
     </ThemeContext>
   );

@@ -3,10 +3,10 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import type { Stop } from '../../domain/types';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { useLocalization } from '../../i18n/useLocalization';
 import { useAppDispatch } from '../../store/hooks';
 import { countAgain } from '../../store/thunks/stopThunks';
-import { useIsNarrowWindow } from '../../theme/useIsNarrowWindow';
 
 interface StartActionsProps {
   currentStop: Stop | undefined;
@@ -16,11 +16,11 @@ export function StartActions({ currentStop }: StartActionsProps) {
   const { t } = useLocalization();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const isNarrow = useIsNarrowWindow();
+  const { isSmallPhone } = useWindowLayout();
   const hasOpenStop = currentStop?.savedAt === null;
   const canCountAgain = currentStop !== undefined && !hasOpenStop;
   // In a narrow window, two buttons fit side by side only without their icons.
-  const hasIcons = !(isNarrow && canCountAgain);
+  const hasIcons = !(isSmallPhone && canCountAgain);
 
   function handleCountAgain() {
     dispatch(countAgain());

@@ -1,5 +1,5 @@
 import { Button } from '../../components/Button';
-import { Sheet, SheetContent, type SheetState } from '../../components/Sheet';
+import { Sheet, SheetConfirmation, SheetContent, type SheetState } from '../../components/Sheet';
 import { getOpenCount } from '../../domain/openCount';
 import type { TourRecord } from '../../domain/types';
 import { useLocalization } from '../../i18n/useLocalization';
@@ -50,17 +50,13 @@ export function TourMenuSheet({ record, elapsedSec, sheet }: TourMenuSheetProps)
         </SheetContent>
       )}
       {sheet.content === 'confirmDiscard' && (
-        <SheetContent
+        <SheetConfirmation
           title={t('start.discardTitle')}
           message={t('start.discardMessage')}
-          onCancel={sheet.close}>
-          <Button
-            icon="Trash"
-            tone="danger"
-            label={t('common.discard')}
-            onPress={() => sheet.closeThen(() => dispatch(discardRunningTour()))}
-          />
-        </SheetContent>
+          onCancel={sheet.close}
+          confirmLabel={t('common.discard')}
+          onConfirm={() => sheet.closeThen(() => dispatch(discardRunningTour()))}
+        />
       )}
     </Sheet>
   );

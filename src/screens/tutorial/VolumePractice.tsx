@@ -6,7 +6,6 @@ import { useVolumeButtons } from '../../hooks/useVolumeButtons';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { useLocalization } from '../../i18n/useLocalization';
 import { radius, spacing } from '../../theme/tokens';
-import { useIsNarrowWindow } from '../../theme/useIsNarrowWindow';
 import { ThemeContext, useTheme } from '../../theme/useTheme';
 import { getCountPrompt } from './getCountPrompt';
 import { PracticePanel } from './PracticePanel';
@@ -18,8 +17,8 @@ const DOTS_HEIGHT = 26;
 export function VolumePractice() {
   const localization = useLocalization();
   const { colors, themeName } = useTheme();
-  const { isPhoneLandscape } = useWindowLayout();
-  const isCompact = useIsNarrowWindow() || isPhoneLandscape;
+  const { isPhoneLandscape, isSmallPhone } = useWindowLayout();
+  const isCompact = isSmallPhone || isPhoneLandscape;
   const {
     count: { stop },
     recordInput,
