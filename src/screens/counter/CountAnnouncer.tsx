@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { useNoticeDescription } from '../../components/ResultBanner';
 import { useLocalization } from '../../i18n/useLocalization';
 import { joinDetails } from '../../lib/joinDetails';
+import { useAppSelector } from '../../store/hooks';
 import { useDeferredStop } from './useDeferredStop';
 
 interface CountAnnouncerProps {
@@ -13,18 +14,21 @@ interface CountAnnouncerProps {
 export function CountAnnouncer({ onNfcMessage }: CountAnnouncerProps) {
   const { t, formatSpokenCount } = useLocalization();
   const stop = useDeferredStop();
-  const description = useDeferredValue(useNoticeDescription());
+  const notice = useDeferredValue(useAppSelector(state => state.counter.notice));
+  const description = useNoticeDescription();
+  const result = useDeferredValue(
+    description && joinDetails(description.title, description.detail),
+  );
   const spokenCount = useMemo(
     () => (stop === null ? '' : formatSpokenCount(stop)),
     [stop, formatSpokenCount],
   );
 
-  // A repeated result has the same text but a new description, so it is announced again.
+  // A repeated result has the same text but a new `notice`, so it is announced again.
   useEffect(() => {
-    const result = description && joinDetails(description.title, description.detail);
     AccessibilityInfo.announceForAccessibility(joinDetails(result, spokenCount));
     onNfcMessage(`${result ?? t('nfc.sheetPrompt')}\n${spokenCount}`);
-  }, [description, spokenCount, onNfcMessage, t]);
+  }, [notice, result, spokenCount, onNfcMessage, t]);
 
   return null;
 }
