@@ -23,7 +23,8 @@ export default defineConfig({
     { name: 'screenshots', testMatch: 'screenshots.spec.ts' },
   ],
   webServer: {
-    command: `npm run dev -- --port ${PORT} --strictPort`,
+    // Without --force, a stale dependency cache reloads the page during the first tests.
+    command: `npm run dev -- --port ${PORT} --strictPort --force`,
     url: `http://127.0.0.1:${PORT}`,
   },
 });
